@@ -1,25 +1,35 @@
-import { plain, syllablesOf, tidy } from "@/core/vietnamese/spelling"
-import { toneOf } from "@/core/vietnamese/tones"
 import { type BrowseOptions, browse, countEntries } from "./browse"
-import type {
-  DictEntry,
-  EntryDetail,
-  LexiconEntry,
-  Overview,
-  SearchReply,
-  WordsPage,
+import { createEntryPages } from "./entry-detail"
+import { createHeadwordFinder } from "./headwords"
+import {
+  type DictEntry,
+  type EntryDetail,
+  type LexiconEntry,
+  type Overview,
+  type SearchReply,
+  TOPICS,
+  type WordsPage,
 } from "./schema"
-import { summarize } from "./summary"
+import { createSearch } from "./search/search"
+import { createSplitter } from "./splitter"
+import { learnUsage } from "./usage"
+import { spellingsOf, toWord } from "./word"
 
 export interface Dictionary {
   /** Best first. Throws a RangeError past MAX_QUERY_LENGTH, so callers refuse such text first. */
   search(query: string, limit: number): SearchReply
   entry(id: string): EntryDetail | undefined
   summary(id: string): DictEntry | undefined
+  /** Takes any case and any listed spelling, but every mark must be there. */
   byHeadword(vi: string): DictEntry | undefined
-  /** The most basic words first. */
+  /** By level, then by topic, then in the order of the files. */
   browse(options: BrowseOptions): WordsPage
   overview(): Overview
+}
+
+function teachingOrder(a: DictEntry, b: DictEntry): number {
+  const place = ({ topics: [topic] }: DictEntry): number => (topic ? TOPICS.indexOf(topic) : 0)
+  return a.level - b.level || place(a) - place(b)
 }
 
 /**
@@ -27,44 +37,28 @@ export interface Dictionary {
  * and cached entry pages go after the released ones.
  */
 export function createDictionary(entries: readonly LexiconEntry[]): Dictionary {
-  const byId = new Map(entries.map((entry) => [entry.id, entry]))
-  const summaries = [...byId.values()].map(summarize)
+  const words = [...new Map(entries.map((entry) => [entry.id, entry])).values()].map(toWord)
+  const spellings = words.flatMap(spellingsOf)
+  const split = createSplitter(spellings)
+  const surprise = learnUsage(words, split)
+  const findHeadword = createHeadwordFinder(spellings)
+  const pageOf = createEntryPages(words, findHeadword, (text) => split(text, surprise, true))
+  const byId = new Map(words.map((word) => [word.entry.id, word]))
+  const listed = words.map(({ summary }) => summary).sort(teachingOrder)
+  let overview: Overview | undefined
+
   return {
-    search(query, limit) {
-      const text = tidy(query)
-      const found = text
-        ? summaries.filter((e) => e.vi_plain.startsWith(plain(text)) || e.ja.includes(text))
-        : []
-      const results = found
-        .slice(0, limit)
-        .map((e) => ({ ...e, match: "prefix" as const, sense_index: 0 }))
-      return { results, total: found.length }
-    },
+    search: createSearch(words, spellings, (text) => split(text, surprise)),
     entry(id) {
-      const entry = byId.get(id)
-      if (!entry) return undefined
-      const summary = summarize(entry)
-      return {
-        ...entry,
-        ...summary,
-        senses: summary.senses.map((sense) => ({
-          ...sense,
-          segments: [{ text: sense.example_vi, entry_id: null, gloss: null }],
-          links: { classifiers: [], counterparts: [] },
-        })),
-        syllables: syllablesOf(entry.vi).map((text) => ({
-          text,
-          tone: toneOf(text),
-          kanji: null,
-          same_kanji: [],
-        })),
-        pronunciation: null,
-        links: { related: [], opposite: [], other_tones: [] },
-      }
+      const word = byId.get(id)
+      return word && pageOf(word)
     },
-    summary: (id) => summaries.find((entry) => entry.id === id),
-    byHeadword: (vi) => summaries.find((entry) => entry.vi === tidy(vi)),
-    browse: (options) => browse(summaries, options),
-    overview: () => countEntries(summaries),
+    summary: (id) => byId.get(id)?.summary,
+    byHeadword: (vi) => findHeadword(vi)?.summary,
+    browse: (options) => browse(listed, options),
+    overview() {
+      overview ??= countEntries(listed)
+      return overview
+    },
   }
 }

@@ -1,0 +1,106 @@
+import type { Match, SearchResult } from "@/core/dictionary/schema"
+import type { Word } from "@/core/dictionary/word"
+
+/**
+ * The ranking, cheapest first. A hit costs its tier, plus its word's rarity (0 to 60), plus a little
+ * for each way in which it falls short. Tiers 100 apart therefore never mix, and closer ones mix so
+ * that a common word of the lower tier passes a rare word of the higher.
+ */
+export const TIER = {
+  asTyped: 0,
+  otherSpelling: 100,
+  /** Marks or spaces left out, and whole Japanese glosses. */
+  folded: 200,
+  keystrokes: 215,
+  classifier: 230,
+  romaji: 260,
+  origin: 280,
+  inflected: 280,
+  prefix: 320,
+  inside: 420,
+  wrongMarks: 500,
+  soundAlike: 510,
+  plainPhrase: 560,
+  slip: 600,
+  sentence: 800,
+}
+
+/** The best hit for each word. One instance serves every search, which saves allocating per hit. */
+export class Hits {
+  private readonly costs: Float32Array
+  private readonly senses: Uint8Array
+  private readonly matches: Match[]
+  private found: number[] = []
+
+  constructor(private readonly words: readonly Word[]) {
+    this.costs = new Float32Array(words.length).fill(Number.POSITIVE_INFINITY)
+    this.senses = new Uint8Array(words.length)
+    this.matches = words.map(() => "exact")
+  }
+
+  get size(): number {
+    return this.found.length
+  }
+
+  clear(): void {
+    for (const index of this.found) this.costs[index] = Number.POSITIVE_INFINITY
+    this.found = []
+  }
+
+  add(word: Word, match: Match, cost: number, senseIndex = 0): void {
+    const before = this.costOf(word.index)
+    if (cost + word.rarity >= before) return
+    if (before === Number.POSITIVE_INFINITY) this.found.push(word.index)
+    this.costs[word.index] = cost + word.rarity
+    this.senses[word.index] = senseIndex
+    this.matches[word.index] = match
+  }
+
+  /** Moves a word that has been added up to `place`, counted from 1, unless it is there already. */
+  lift(word: Word, place: number): void {
+    const best = this.best(place)
+    if (best.includes(word.index)) return
+    const [above = 0, holder = 0] = best.slice(-2).map((index) => this.costOf(index))
+    this.costs[word.index] = Math.min((above + holder) / 2, holder - 0.01)
+  }
+
+  results(limit: number): SearchResult[] {
+    return this.best(limit).map((index) => {
+      const row = (this.words[index] as Word).summary
+      // Spelled out, since a spread here would take longer than the search.
+      return {
+        id: row.id,
+        vi: row.vi,
+        vi_plain: row.vi_plain,
+        ja: row.ja,
+        part_of_speech: row.part_of_speech,
+        example_vi: row.example_vi,
+        example_ja: row.example_ja,
+        level: row.level,
+        topics: row.topics,
+        kanji: row.kanji,
+        senses: row.senses,
+        match: this.matches[index] as Match,
+        sense_index: this.senses[index] as number,
+      }
+    })
+  }
+
+  private costOf(index: number): number {
+    return this.costs[index] as number
+  }
+
+  /** An insertion sort of the best few: most hits fail its first comparison. */
+  private best(limit: number): number[] {
+    const best: number[] = []
+    for (const index of this.found) {
+      const cost = this.costOf(index)
+      let at = best.length
+      for (; at > 0 && cost < this.costOf(best[at - 1] as number); at--) {
+        if (at < limit) best[at] = best[at - 1] as number
+      }
+      if (at < limit) best[at] = index
+    }
+    return best
+  }
+}
