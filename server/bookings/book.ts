@@ -1,0 +1,116 @@
+import { and, asc, eq, getTableColumns, inArray } from "drizzle-orm"
+import type * as z from "zod"
+
+import type { BOOKING_ROUTES, Booking } from "@/core/contract/bookings"
+import { Refusal } from "@/core/contract/reasons"
+import { formLesson, isBookable, type LessonTime, lessonEnd } from "@/core/lessons/timing"
+import { choosePayment, type Payment } from "@/core/paying/payment"
+import { iso, localDate } from "@/core/time/local-time"
+import { lockActive, updateProfile } from "@/server/accounts/profiles"
+import type { Db } from "@/server/db/database"
+import { bookings, slots } from "@/server/db/schema/lessons"
+import { profiles, teacherProfiles } from "@/server/db/schema/people"
+import { type Holdings, readEntitlement } from "@/server/paying/entitlement"
+import { takeTickets } from "@/server/paying/ledger"
+import type { PaidPeriod } from "@/server/paying/plans"
+import type { School } from "@/server/school"
+import { TEACHER_BADGE } from "@/server/teachers/queries"
+import { selectBookings } from "./queries"
+
+type Order = z.output<typeof BOOKING_ROUTES.book.body> & {
+  learner_id: string
+  idempotency_key: string | undefined
+}
+
+async function findRepeat(tx: Db, order: Order): Promise<Booking | undefined> {
+  if (!order.idempotency_key) return undefined
+  const [first] = await selectBookings(tx).where(
+    and(
+      eq(bookings.learner_id, order.learner_id),
+      eq(bookings.idempotency_key, order.idempotency_key),
+    ),
+  )
+  if (first && String([...first.slot_ids].sort()) !== String([...order.slot_ids].sort())) {
+    throw new Refusal("key_reused")
+  }
+  return first
+}
+
+/** Locks the slots in time order, so that two 50-minute requests cannot deadlock. */
+async function lockOpenSlots(tx: Db, order: Order, now: number) {
+  const held = await tx
+    .select({ ...getTableColumns(slots), ...TEACHER_BADGE, active: profiles.active })
+    .from(slots)
+    .innerJoin(profiles, eq(profiles.id, slots.teacher_id))
+    .innerJoin(teacherProfiles, eq(teacherProfiles.profile_id, slots.teacher_id))
+    .where(inArray(slots.id, order.slot_ids))
+    .orderBy(asc(slots.starts_at))
+    .for("no key update", { of: slots })
+  const [first] = held
+  if (!first || held.length < new Set(order.slot_ids).size) throw new Refusal("not_found")
+  if (!formLesson(held, order.minutes)) throw new Refusal("slots_not_adjacent")
+  if (!isBookable(first.starts_at, now)) throw new Refusal("too_late")
+  if (held.some((slot) => slot.state === "booked")) throw new Refusal("slot_taken")
+  if (held.some((slot) => slot.state === "closed" || !slot.active)) throw new Refusal("slot_closed")
+  return { first, slot_ids: held.map((slot) => slot.id) }
+}
+
+/** Tickets are never spent where the learner expected the trial or a plan to pay. */
+function agreePayment(
+  holdings: Holdings,
+  lesson: LessonTime,
+  expected: Order["paid_by"],
+): Exclude<Payment<PaidPeriod>, { paid_by: null }> {
+  const payment = choosePayment(holdings, lesson)
+  if (payment.paid_by === null) {
+    throw new Refusal(expected === "ticket" ? "no_entitlement" : payment.reason)
+  }
+  if (payment.paid_by === "ticket" && expected !== "ticket" && (payment.gap || expected)) {
+    throw new Refusal(payment.gap ?? "payment_changed")
+  }
+  return payment
+}
+
+export function bookLesson(school: School, order: Order): Promise<Booking> {
+  const { learner_id, minutes, material_unit_id, idempotency_key } = order
+  return school.db.transaction(async (tx) => {
+    const learner = await lockActive(tx, learner_id, "learner")
+    const now = school.now()
+    const repeat = await findRepeat(tx, order)
+    if (repeat) return repeat
+
+    const { first, slot_ids } = await lockOpenSlots(tx, order, now)
+    const lesson = { starts_at: first.starts_at, minutes }
+    const holdings = await readEntitlement(tx, learner, now)
+    const payment = agreePayment(holdings, lesson, order.paid_by)
+    const period = payment.paid_by === "plan" ? payment.period : undefined
+
+    // With the slots held, the only constraint left to conflict is the learner's own overlap.
+    const [booking] = await tx
+      .insert(bookings)
+      .values({
+        ...lesson,
+        learner_id,
+        teacher_id: first.teacher_id,
+        slot_ids,
+        ends_at: iso(lessonEnd(lesson)),
+        material_unit_id,
+        paid_by: payment.paid_by,
+        subscription_id: period?.id,
+        plan_day: period && localDate(lesson.starts_at, period.time_zone),
+        idempotency_key,
+        created_at: iso(now),
+      })
+      .onConflictDoNothing()
+      .returning()
+    if (!booking) throw new Refusal("overlap")
+
+    await tx.update(slots).set({ state: "booked" }).where(inArray(slots.id, slot_ids))
+    if (payment.paid_by === "trial") await updateProfile(tx, learner_id, { trial_used: true })
+    if (payment.paid_by === "ticket") {
+      const cause = { learner_id, reason: "booking", booking_id: booking.id } as const
+      await takeTickets(tx, cause, payment.tickets, holdings.lots, now)
+    }
+    return { ...first, ...booking, learner_name: learner.display_name }
+  })
+}

@@ -1,0 +1,25 @@
+import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod"
+import * as z from "zod"
+
+import { Refusal } from "@/core/contract/reasons"
+import type { Log } from "@/server/log"
+
+function invalid(field: string, message = "is not valid"): Refusal {
+  return new Refusal("invalid_input", `${field || "request"}: ${message}`)
+}
+
+/** What the caller is told of an error. One that is our own fault is logged, and not described. */
+export function toRefusal(error: unknown, log: Pick<Log, "error">): Refusal {
+  if (error instanceof Refusal) return error
+  if (error instanceof z.ZodError) {
+    return invalid(error.issues[0]?.path.join(".") ?? "", error.issues[0]?.message)
+  }
+  if (hasZodFastifySchemaValidationErrors(error)) {
+    return invalid(error.validation[0]?.instancePath.slice(1) ?? "", error.validation[0]?.message)
+  }
+  if (error instanceof Error && "statusCode" in error && Number(error.statusCode) < 500) {
+    return error.statusCode === 413 ? new Refusal("too_large") : invalid("", error.message)
+  }
+  log.error({ err: error }, "request failed")
+  return new Refusal("server_error")
+}

@@ -1,0 +1,56 @@
+import { and, eq, gte, lt, min, ne, type SQL, sql } from "drizzle-orm"
+
+import type { Slot } from "@/core/contract/teachers"
+import { iso } from "@/core/time/local-time"
+import type { Db } from "@/server/db/database"
+import { slots } from "@/server/db/schema/lessons"
+import { profiles, teacherProfiles } from "@/server/db/schema/people"
+
+const PORTRAIT_URL = sql<string>`'/portraits/' || ${teacherProfiles.portrait_id}`
+
+/** How a teacher appears on other records. Needs `profiles` and `teacherProfiles` joined. */
+export const TEACHER_BADGE = {
+  teacher_name: profiles.display_name,
+  teacher_photo_url: PORTRAIT_URL,
+}
+
+function slotsBetween(from: number, until: number): SQL | undefined {
+  return and(gte(slots.starts_at, iso(from)), lt(slots.starts_at, iso(until)))
+}
+
+/** A teacher's open and booked slots in a span, by time. */
+export function offeredSlots(
+  db: Db,
+  teacherId: string,
+  from: number,
+  until: number,
+): Promise<Slot[]> {
+  return db
+    .select()
+    .from(slots)
+    .where(
+      and(eq(slots.teacher_id, teacherId), ne(slots.state, "closed"), slotsBetween(from, until)),
+    )
+    .orderBy(slots.starts_at)
+}
+
+/** The first open slot, in a span, of the teacher in the outer query's row. */
+export function firstOpenSlot(db: Db, from: number, until: number): SQL<string | null> {
+  const first = db
+    .select({ at: min(slots.starts_at) })
+    .from(slots)
+    .where(
+      and(eq(slots.teacher_id, profiles.id), eq(slots.state, "open"), slotsBetween(from, until)),
+    )
+  return sql`${first}`.mapWith(slots.starts_at)
+}
+
+export function selectTeachers(db: Db, next_open_at: SQL<string | null>) {
+  const { id, display_name, active, sample, created_at } = profiles
+  const { bio_ja, jlpt, accent, specialties } = teacherProfiles
+  const person = { id, display_name, active, sample, created_at }
+  return db
+    .select({ ...person, bio_ja, jlpt, accent, specialties, photo_url: PORTRAIT_URL, next_open_at })
+    .from(teacherProfiles)
+    .innerJoin(profiles, eq(profiles.id, teacherProfiles.profile_id))
+}
