@@ -2,7 +2,7 @@ import { differences, toLetters } from "@/core/vietnamese/letters"
 import { tidy } from "@/core/vietnamese/spelling"
 import type { LexiconEntry } from "./schema"
 import { groupBy, NONE } from "./tables"
-import type { Spelling, Word } from "./word"
+import { type Spelling, spellingsOf, toWord, type Word } from "./word"
 
 /** Every headword that an entry names: related and opposite words, classifiers, counterparts. */
 export function linksOf(entry: LexiconEntry): string[] {
@@ -30,4 +30,12 @@ export function createHeadwordFinder(
       words[0]
     )
   }
+}
+
+/** The same for checks, which need no more of a dictionary than this. */
+export function createIdFinder(
+  entries: readonly LexiconEntry[],
+): (vi: string) => string | undefined {
+  const find = createHeadwordFinder(entries.map(toWord).flatMap(spellingsOf))
+  return (vi) => find(vi)?.entry.id
 }

@@ -100,6 +100,15 @@ function cutRun(run: string, method: InputMethod, seen = new Map<string, string[
   return ways
 }
 
+/** Telex has the same keys for ô as for the oo of soóc. */
+function withDoubleO(text: string): string[] {
+  const other = text
+    .normalize("NFD")
+    .replace(/o(\u0323?)\u0302(?=\p{M}?(?:c|ng))/gu, "oo$1")
+    .normalize("NFC")
+  return other === text ? [text] : [text, other]
+}
+
 /** What lower-case text may spell under an input method; nothing if it holds none of its keys. */
 export function decodeKeystrokes(text: string, method: InputMethod): string[] {
   if (!HAS_KEYS[method].test(text)) return []
@@ -107,5 +116,7 @@ export function decodeKeystrokes(text: string, method: InputMethod): string[] {
   const cuts = runs.length === 1 && text.length <= LONGEST_RUN ? cutRun(text, method) : []
   const readings =
     cuts.length > 0 ? cuts : [runs.map((run) => decodeSyllable(run, method)).join(" ")]
-  return readings.filter((reading) => reading !== text && /[^ -~]/.test(reading))
+  return readings
+    .flatMap(method === "telex" ? withDoubleO : (reading) => reading)
+    .filter((reading) => reading !== text && /[^ -~]/.test(reading))
 }

@@ -26,12 +26,18 @@ export function syllablesOf(word: string): string[] {
   return word.match(/[\p{L}\p{M}\p{N}]+/gu) ?? []
 }
 
-/** One form for the spellings that readers take as the same: hoà and hòa, kĩ and kỹ. */
-export function canonicalSyllable(syllable: string): string {
-  const lower = syllable.toLowerCase()
-  const placed = ASCII.test(lower) ? lower : withTone(lower, toneOf(lower))
-  return placed
-    .normalize("NFD")
-    .replace(/^(qu|[^aeiouy]+)y(?=[\u0300-\u036f]?$)/, "$1i")
-    .normalize("NFC")
+/** Moves the tone mark to where the lexicon puts it: hoà becomes hòa. */
+export function placeTone(syllable: string): string {
+  return ASCII.test(syllable) ? syllable : withTone(syllable, toneOf(syllable))
+}
+
+/** The same for spellings that readers take as one headword: hoà and hòa, kĩ and kỹ. Keeps case. */
+export function headwordKey(headword: string): string {
+  return syllablesOf(headword)
+    .map((syllable) =>
+      placeTone(syllable)
+        .normalize("NFD")
+        .replace(/^(qu|[^aeiouy]+)y(?=\p{M}?$)/iu, "$1i"),
+    )
+    .join(" ")
 }

@@ -4,7 +4,7 @@ import { dirname } from "node:path"
 
 import { packBasicWords } from "@/core/dictionary/basic-words"
 import { readLexicon } from "@/server/dictionary/lexicon-files"
-import { LEXICON_FOLDER } from "./paths"
+import { LEXICON_FOLDER } from "./script"
 
 const OUTPUT = ".cache/basic-words.json"
 const COUNT = 2000
