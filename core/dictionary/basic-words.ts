@@ -1,14 +1,13 @@
 /** The list that ships inside the app, for searching offline. */
 import { formatEntry, parseLexicon } from "./lexicon-format"
 import type { LexiconEntry } from "./schema"
-import { createSplitter } from "./splitter"
 import { learnUsage } from "./usage"
-import { commonestFirst, spellingsOf, toWord } from "./word"
+import { commonestFirst, toWord } from "./word"
 
-/** The most basic entries, each in the lexicon's text format, which is a third the size of JSON. */
+/** The most basic entries, each in the lexicon's text format, which is more compact than JSON. */
 export function packBasicWords(entries: readonly LexiconEntry[], count: number): string[] {
   const words = entries.map(toWord)
-  learnUsage(words, createSplitter(words.flatMap(spellingsOf)))
+  learnUsage(words)
   return words
     .sort((a, b) => a.entry.level - b.entry.level || commonestFirst(a, b))
     .slice(0, count)

@@ -27,9 +27,8 @@ export interface Dictionary {
   overview(): Overview
 }
 
-function teachingOrder(a: DictEntry, b: DictEntry): number {
-  const place = ({ topics: [topic] }: DictEntry): number => (topic ? TOPICS.indexOf(topic) : 0)
-  return a.level - b.level || place(a) - place(b)
+function teachingPlace({ level, topics: [topic] }: DictEntry): number {
+  return level * TOPICS.length + (topic ? TOPICS.indexOf(topic) : 0)
 }
 
 /**
@@ -40,11 +39,13 @@ export function createDictionary(entries: readonly LexiconEntry[]): Dictionary {
   const words = [...new Map(entries.map((entry) => [entry.id, entry])).values()].map(toWord)
   const spellings = words.flatMap(spellingsOf)
   const split = createSplitter(spellings)
-  const surprise = learnUsage(words, split)
+  const surprise = learnUsage(words)
   const findHeadword = createHeadwordFinder(spellings)
   const pageOf = createEntryPages(words, findHeadword, (text) => split(text, surprise, true))
   const byId = new Map(words.map((word) => [word.entry.id, word]))
-  const listed = words.map(({ summary }) => summary).sort(teachingOrder)
+  const listed = words
+    .map(({ summary }) => summary)
+    .sort((a, b) => teachingPlace(a) - teachingPlace(b))
   let overview: Overview | undefined
 
   return {

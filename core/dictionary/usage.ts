@@ -1,9 +1,9 @@
 /** Learns how common each word is, and what follows what, from the lexicon's own examples. */
-import type { Splitter, Surprise } from "./splitter"
+import type { Surprise } from "./splitter"
 import type { Word } from "./word"
 
 /** Uses credited to a word of each level before any is counted. */
-const ASSUMED_USES = [0, 8, 3, 1, 0.5, 0.25]
+const ASSUMED_USES = { 1: 8, 2: 3, 3: 1, 4: 0.5, 5: 0.25 }
 /** How much of a word's likelihood comes from the word before it. */
 const CONTEXT_SHARE = 0.4
 /** Each word of a path costs this much more, so that a compound beats its syllables. */
@@ -11,27 +11,67 @@ const WORD_COST = 2
 /** Frequency moves a word's rarity by up to two levels: this much each time its uses halve. */
 const FREQUENCY_RARITY = { most: 20, perHalving: 2.5 }
 
+const SYLLABLE_OR_SIGN = /[a-zà-ỹ\d]+|[^\s-]/g
+
+interface Node {
+  word: Word | undefined
+  next: Map<string, Node> | undefined
+}
+
+function piecesOf(text: string): string[] {
+  return text.toLowerCase().match(SYLLABLE_OR_SIGN) ?? []
+}
+
+/** Examples are proofread, so the longest headword at each place will do, at a fraction of the time. */
+function createLongestMatch(words: readonly Word[]): (example: string) => (Word | undefined)[] {
+  const root: Node = { word: undefined, next: undefined }
+  for (const word of words) {
+    let node = root
+    for (const piece of piecesOf(word.entry.vi)) {
+      const child = node.next?.get(piece) ?? { word: undefined, next: undefined }
+      node.next = (node.next ?? new Map()).set(piece, child)
+      node = child
+    }
+    if (!node.word || word.entry.vi === word.entry.vi.toLowerCase()) node.word = word
+  }
+  return (example) => {
+    const pieces = piecesOf(example)
+    const found: (Word | undefined)[] = []
+    for (let start = 0; start < pieces.length; start++) {
+      let longest: Word | undefined
+      let node: Node | undefined = root
+      for (let at = start; node && at < pieces.length; at++) {
+        node = node.next?.get(pieces[at] as string)
+        if (!node?.word) continue
+        longest = node.word
+        start = at
+      }
+      found.push(longest)
+    }
+    return found
+  }
+}
+
 /** Adds each word's frequency to its `rarity`, and returns the model that splits sentences. */
-export function learnUsage(words: readonly Word[], split: Splitter): Surprise {
-  const uses = new Uint32Array(words.length)
-  const usesElsewhere = new Uint32Array(words.length)
+export function learnUsage(words: readonly Word[]): Surprise {
+  const wordsIn = createLongestMatch(words)
+  const counts = words.map(() => ({ uses: 0, elsewhere: 0 }))
   const pairs = new Map<number, number>()
   const pairOf = (first: Word, second: Word): number => first.index * words.length + second.index
-  const assumed = (word: Word): number => ASSUMED_USES[word.entry.level] ?? 1
-  const assumedTotal = words.reduce((sum, word) => sum + assumed(word), 0)
-  const byLevel: Surprise = (word) => WORD_COST - Math.log(assumed(word) / assumedTotal)
 
-  let total = assumedTotal
+  let total = 0
   for (const owner of words) {
+    total += ASSUMED_USES[owner.entry.level]
     for (const sense of owner.entry.senses) {
       let previous: Word | undefined
-      for (const { word } of split(sense.example_vi, byLevel, true)) {
-        if (word) {
+      for (const word of wordsIn(sense.example_vi)) {
+        const count = word && counts[word.index]
+        if (count) {
           total++
-          uses[word.index] = (uses[word.index] ?? 0) + 1
-          if (word !== owner) usesElsewhere[word.index] = (usesElsewhere[word.index] ?? 0) + 1
-          if (previous)
-            pairs.set(pairOf(previous, word), (pairs.get(pairOf(previous, word)) ?? 0) + 1)
+          count.uses++
+          if (word !== owner) count.elsewhere++
+          const pair = previous && pairOf(previous, word)
+          if (pair !== undefined) pairs.set(pair, (pairs.get(pair) ?? 0) + 1)
         }
         previous = word
       }
@@ -39,14 +79,14 @@ export function learnUsage(words: readonly Word[], split: Splitter): Surprise {
   }
 
   for (const word of words) {
-    const doublings = Math.log2(1 + (usesElsewhere[word.index] ?? 0))
+    const doublings = Math.log2(1 + (counts[word.index]?.elsewhere ?? 0))
     word.rarity += Math.max(0, FREQUENCY_RARITY.most - FREQUENCY_RARITY.perHalving * doublings)
   }
 
   return (word, previous) => {
-    const alone = ((uses[word.index] ?? 0) + assumed(word)) / total
+    const alone = ((counts[word.index]?.uses ?? 0) + ASSUMED_USES[word.entry.level]) / total
     const together = previous && pairs.get(pairOf(previous, word))
-    const inContext = together ? together / ((uses[previous.index] ?? 0) + 1) : 0
+    const inContext = together ? together / ((counts[previous.index]?.uses ?? 0) + 1) : 0
     return WORD_COST - Math.log((1 - CONTEXT_SHARE) * alone + CONTEXT_SHARE * inContext)
   }
 }

@@ -128,6 +128,7 @@ const RULES: Rule[] = [
 /** Stems that are no word alone: typed text is never taken for one. */
 const BOUND: Form[] = ["nai", "masu", "ba", "you"]
 const MOST_STEPS = 8
+const POLITE_START = /^[おご御](?:[^ぁ-ゖ]|..)/
 
 const RULES_BY_LAST_KANA = new Map<string, Rule[]>()
 for (const rule of RULES) {
@@ -140,6 +141,7 @@ export function deinflect(word: string): Deinflection[] {
   const reached: { text: string; form: Form; steps: number }[] = [
     { text: word, form: "any", steps: 0 },
   ]
+  if (POLITE_START.test(word)) reached.push({ text: word.slice(1), form: "any", steps: 1 })
   for (const { text, form, steps } of reached) {
     if (steps === MOST_STEPS) break
     for (const last of [text.slice(-1), ""]) {

@@ -1,6 +1,7 @@
 const KANJI = /[々\u3400-\u9fff\uf900-\ufaff\ud840-\ud87f]/
 const KANA = /[ぁ-ゖァ-ヺ]/
 const ONLY_HIRAGANA = /^[ぁ-ゖー]+$/
+const FOLDED = /^[ぁ-ゖ\u4e00-\u9fff]*$/
 const KATAKANA_OFFSET = "ア".charCodeAt(0) - "あ".charCodeAt(0)
 const NOT_PART_OF_WORDS = /[^a-z\dぁ-ゖァ-ヶー々\u3400-\u9fff\uf900-\ufaff\u{20000}-\u{2ffff}]/gu
 const DASH_AFTER_KANA = /([ぁ-ゖァ-ヶ])[-‐–—―−]/g
@@ -22,6 +23,7 @@ export function isHiragana(text: string): boolean {
  * wanakana's toHiragana would spell out ー, and is too slow to run over every gloss.
  */
 export function foldJapanese(text: string): string {
+  if (FOLDED.test(text)) return text
   return text
     .toLowerCase()
     .replace(DASH_AFTER_KANA, "$1ー")
@@ -59,15 +61,20 @@ export function looseReading(hiragana: string): string {
     .replace(LONG_VOWEL, "$1$2$3$4$5")
 }
 
-/** Whether `typed` writes the same word as `spelling`, with some of its kanji or kana left out. */
-export function isSpellingOf(typed: string, spelling: string, reading: string): boolean {
+/** Tests whether folded text writes the same word as a spelling, with some kanji or kana left out. */
+export function createRespellingTest(
+  typed: string,
+): (spelling: string, reading: string) => boolean {
   const kanjiOf = (text: string): string => [...text].filter(hasKanji).join("")
   const kanji = kanjiOf(typed)
-  if (typed.length > reading.length || !kanjiOf(spelling).includes(kanji)) return false
-  const keepsAll = kanji === kanjiOf(spelling)
-  // A dropped kanji must be made up for by kana, or 学 would pass for 学校.
-  if (!keepsAll && typed.length - kanji.length <= spelling.length - kanjiOf(spelling).length)
-    return false
   const pattern = [...typed].map((character) => (hasKanji(character) ? ".{1,4}" : character))
-  return new RegExp(`^${pattern.join("")}$`).test(reading)
+  const canRead = new RegExp(`^${pattern.join("")}$`)
+  return (spelling, reading) => {
+    if (!spelling.includes(kanji.slice(-1)) || !canRead.test(reading)) return false
+    const listed = kanjiOf(spelling)
+    const kanaGained = typed.length - kanji.length - (spelling.length - listed.length)
+    // A dropped kanji must be made up for by kana, or 学 would pass for 学校.
+    if (listed !== kanji) return listed.includes(kanji) && kanaGained > 0
+    return typed.length > 1 && typed.charAt(0) === spelling.charAt(0)
+  }
 }

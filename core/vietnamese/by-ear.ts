@@ -1,89 +1,89 @@
-/** Works back from katakana to the Vietnamese sounds that it could stand for. */
+/** Works back from kana to the Vietnamese words that it could stand for. */
 import { kanaToSounds } from "@/core/japanese/sounds"
-import { CODAS_HEARD, GLIDE_HEARD, hearings, ONSETS_HEARD, VOWELS_HEARD } from "./heard-as"
-import { CODAS, ONSETS, type Syllable, VOWELS } from "./syllable"
+import {
+  CODAS_HEARD,
+  GLIDE_HEARD,
+  type Hearing,
+  hearings,
+  ONSETS_HEARD,
+  VOWELS_HEARD,
+} from "./heard-as"
+import { syllablesOf } from "./spelling"
+import { parseSyllable } from "./syllable"
 
-interface Step {
-  sound: string
-  code: string
-  oddness: number
-}
-
-const GLIDE_CODE = "+"
-/** A word may hold about one unusual hearing a syllable. */
-const ODDNESS_ALLOWED = { base: 2, perSyllable: 1 }
-
-function codeOf<T>(all: readonly T[], part: T): string {
-  return String.fromCharCode(97 + all.indexOf(part))
-}
-
-function stepsOf<T extends string>(all: readonly T[], heard: Record<T, string>): Step[] {
-  return all.flatMap((part) =>
-    hearings(heard[part]).map(([sound, oddness]) => ({ sound, oddness, code: codeOf(all, part) })),
-  )
-}
-
-function withGlides(vowels: Step[]): Step[] {
-  const glided = hearings(GLIDE_HEARD).flatMap(([sound, oddness]) =>
-    vowels.map((vowel) => ({
-      sound: sound + vowel.sound,
-      oddness: oddness + vowel.oddness,
-      code: GLIDE_CODE + vowel.code,
-    })),
-  )
-  return [...vowels, ...glided]
-}
-
-/** The steps that may apply before each letter. Silent ones, under "", apply before any. */
-function byNextLetter(steps: Step[]): Map<string, Step[]> {
-  const letters = new Set(steps.map(({ sound }) => sound.charAt(0)))
-  return new Map(
-    [...letters].map((letter) => [
-      letter,
-      steps.filter(({ sound }) => !sound || sound[0] === letter),
-    ]),
-  )
-}
-
-const PARTS = [
-  stepsOf(ONSETS, ONSETS_HEARD),
-  withGlides(stepsOf(VOWELS, VOWELS_HEARD)),
-  stepsOf(CODAS, CODAS_HEARD),
-].map(byNextLetter)
-
-/** A code for the syllable's sounds, tone aside. A word's key is its syllables' keys, joined. */
-export function soundKey({ onset, glide, vowel, coda }: Syllable): string {
-  const glideCode = glide ? GLIDE_CODE : ""
-  return codeOf(ONSETS, onset) + glideCode + codeOf(VOWELS, vowel) + codeOf(CODAS, coda)
+/** A tree of words by their sounds: onset, glide, vowel and coda, syllable after syllable. */
+interface Node<T> {
+  heardAs: Hearing[]
+  next: Node<T>[]
+  values: T[] | undefined
 }
 
 /**
- * The sound keys that the hiragana could stand for, each with how unusual that hearing is.
- * `beginsWord` cuts off readings that no word starts with, which would otherwise be countless.
+ * The finder gives each value that the hiragana fits, with how unusual that hearing is, up to
+ * `mostOddness`. Words with a foreign spelling are left out.
  */
-export function soundKeysOf(
-  kana: string,
-  beginsWord: (key: string) => boolean,
-): Map<string, number> {
-  const sounds = kanaToSounds(kana)
-  const found = new Map<string, number>()
+export function createEarFinder<T>(
+  values: readonly T[],
+  textOf: (value: T) => string,
+): (hiragana: string, mostOddness: number) => Map<T, number> {
+  const rows = [ONSETS_HEARD, VOWELS_HEARD, CODAS_HEARD].flatMap(Object.values).concat(GLIDE_HEARD)
+  const byRow = new Map(rows.map((row) => [row, hearings(row)]))
+  const bySyllable = new Map<string, Hearing[][]>()
 
-  function follow(at: number, part: number, key: string, oddness: number): void {
-    const syllables = Math.floor(part / PARTS.length)
-    if (at === sounds.length && part % PARTS.length === 0) {
-      found.set(key, Math.min(oddness, found.get(key) ?? oddness))
-      return
-    }
-    const allowed = ODDNESS_ALLOWED.base + ODDNESS_ALLOWED.perSyllable * (syllables + 1)
-    const steps = PARTS[part % PARTS.length]
-    for (const step of steps?.get(sounds.charAt(at)) ?? steps?.get("") ?? []) {
-      if (oddness + step.oddness > allowed || !sounds.startsWith(step.sound, at)) continue
-      const longer = key + step.code
-      if (beginsWord(longer))
-        follow(at + step.sound.length, part + 1, longer, oddness + step.oddness)
-    }
+  function soundsOf(text: string): Hearing[][] {
+    const known = bySyllable.get(text)
+    if (known) return known
+    const parts = parseSyllable(text)
+    const sounds = parts
+      ? [
+          ONSETS_HEARD[parts.onset],
+          parts.glide ? GLIDE_HEARD : "",
+          VOWELS_HEARD[parts.vowel],
+          CODAS_HEARD[parts.coda],
+        ]
+          .filter(Boolean)
+          .map((row) => byRow.get(row) ?? [])
+      : []
+    bySyllable.set(text, sounds)
+    return sounds
   }
 
-  if (sounds) follow(0, 0, "", 0)
-  return found
+  const root: Node<T> = { heardAs: [], next: [], values: undefined }
+  for (const value of values) {
+    const syllables = syllablesOf(textOf(value)).map(soundsOf)
+    if (syllables.some((sounds) => sounds.length === 0)) continue
+    let node = root
+    for (const sounds of syllables) {
+      for (const heardAs of sounds) {
+        let child = node.next.find((other) => other.heardAs === heardAs)
+        if (!child) {
+          child = { heardAs, next: [], values: undefined }
+          node.next = node.next.concat(child)
+        }
+        node = child
+      }
+    }
+    node.values = [...(node.values ?? []), value]
+  }
+
+  return (hiragana, mostOddness) => {
+    const sounds = kanaToSounds(hiragana)
+    const found = new Map<T, number>()
+    const reached = sounds ? [{ node: root, at: 0, oddness: 0 }] : []
+    for (const { node, at, oddness } of reached) {
+      if (at === sounds.length) {
+        for (const value of node.values ?? [])
+          found.set(value, Math.min(oddness, found.get(value) ?? oddness))
+      }
+      for (const child of node.next) {
+        for (const heard of child.heardAs) {
+          const sum = oddness + heard.oddness
+          if (sum <= mostOddness && sounds.startsWith(heard.sound, at)) {
+            reached.push({ node: child, at: at + heard.sound.length, oddness: sum })
+          }
+        }
+      }
+    }
+    return found
+  }
 }

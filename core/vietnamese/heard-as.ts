@@ -6,7 +6,7 @@
 import type { Coda, Onset, Vowel } from "./syllable"
 
 export const ONSETS_HEARD: Record<Onset, string> = {
-  "": "-",
+  "": "",
   b: "b || v",
   ch: "ch",
   d: "z y j || d",
@@ -53,7 +53,7 @@ export const VOWELS_HEARD: Record<Vowel, string> = {
 }
 
 export const CODAS_HEARD: Record<Coda, string> = {
-  "": "-",
+  "": "",
   j: "i | y",
   w: "u o | yu | -",
   m: "mu m | N Nm",
@@ -66,14 +66,16 @@ export const CODAS_HEARD: Record<Coda, string> = {
   ch: "Qku iQku iku ku Q iQ | Qchi iQchi chi Qto | i -",
 }
 
-/** Each way of hearing a sound, with how unusual it is, from 0. */
-export function hearings(row: string): [sound: string, oddness: number][] {
+export interface Hearing {
+  sound: string
+  /** How unusual it is, from 0. */
+  oddness: number
+}
+
+export function hearings(row: string): Hearing[] {
   return row
     .split("|")
     .flatMap((group, oddness) =>
-      (group.match(/\S+/g) ?? []).map((sound): [string, number] => [
-        sound.replace("-", ""),
-        oddness,
-      ]),
+      (group.match(/\S+/g) ?? []).map((sound) => ({ sound: sound.replace("-", ""), oddness })),
     )
 }

@@ -3,7 +3,7 @@ import { CODAS_HEARD, hearings, ONSETS_HEARD, VOWELS_HEARD } from "./heard-as"
 import type { Syllable } from "./syllable"
 
 function usual(row: string): string {
-  return hearings(row)[0]?.[0] ?? ""
+  return hearings(row)[0]?.sound ?? ""
 }
 
 function rimeSounds({ vowel, coda }: Syllable): string {

@@ -22,6 +22,7 @@ const CIRCUMFLEXED: Record<string, string> = { a: "â", e: "ê", o: "ô" }
 const HAS_VOWEL = /[aăâeêioôơuưy]/
 /** nghieengs and dduwowngf are as long as a syllable's keys get. */
 const LONGEST_SYLLABLE = 9
+const RUN = /[a-zà-ỹ][a-zà-ỹ\d]*/g
 const LONGEST_RUN = 30
 const MOST_READINGS = 4
 
@@ -112,10 +113,9 @@ function withDoubleO(text: string): string[] {
 /** What lower-case text may spell under an input method; nothing if it holds none of its keys. */
 export function decodeKeystrokes(text: string, method: InputMethod): string[] {
   if (!HAS_KEYS[method].test(text)) return []
-  const runs = text.split(" ")
-  const cuts = runs.length === 1 && text.length <= LONGEST_RUN ? cutRun(text, method) : []
+  const cuts = !text.includes(" ") && text.length <= LONGEST_RUN ? cutRun(text, method) : []
   const readings =
-    cuts.length > 0 ? cuts : [runs.map((run) => decodeSyllable(run, method)).join(" ")]
+    cuts.length > 0 ? cuts : [text.replace(RUN, (run) => decodeSyllable(run, method))]
   return readings
     .flatMap(method === "telex" ? withDoubleO : (reading) => reading)
     .filter((reading) => reading !== text && /[^ -~]/.test(reading))

@@ -110,20 +110,24 @@ export function differences(typed: Letters, word: Letters, offset = 0): number {
   return tonesMissing > 0 ? found | MISSING_MARK : found
 }
 
-/** The same for letters that a typo has shifted, so that only the order of the marks can count. */
+/** 0 if the word has just the typed marks of this kind, 1 if it has more, 2 if it lacks any. */
+function compareInOrder(typed: Letters, word: Letters, kind: number): 0 | 1 | 2 {
+  const given = typed.marks.filter((marks) => marks & kind)
+  const wanted = word.marks.filter((marks) => marks & kind)
+  let matched = 0
+  for (const marks of wanted) if (((given[matched] ?? 0) & kind) === (marks & kind)) matched++
+  if (matched < given.length) return 2
+  return matched < wanted.length ? 1 : 0
+}
+
+/** The differences of letters that a typo has shifted, so that only the marks' order can count. */
 export function looseDifferences(typed: Letters, word: Letters): number {
-  function compare(bits: number, missing: number, wrong: number): number {
-    const given = typed.marks.filter((marks) => marks & bits)
-    const wanted = word.marks.filter((marks) => marks & bits)
-    let matched = 0
-    for (const marks of wanted) if (((given[matched] ?? 0) & bits) === (marks & bits)) matched++
-    if (matched < given.length) return wrong
-    return matched < wanted.length ? missing : 0
-  }
+  const marks = [0, MISSING_MARK, WRONG_MARK] as const
+  const spaces = [0, MISSING_SPACE, WRONG_SPACE] as const
   return (
-    compare(TONE, MISSING_MARK, WRONG_MARK) |
-    compare(SHAPE, MISSING_MARK, WRONG_MARK) |
-    compare(STARTS_SYLLABLE, MISSING_SPACE, WRONG_SPACE)
+    marks[compareInOrder(typed, word, TONE)] |
+    marks[compareInOrder(typed, word, SHAPE)] |
+    spaces[compareInOrder(typed, word, STARTS_SYLLABLE)]
   )
 }
 
@@ -131,9 +135,9 @@ export function looseDifferences(typed: Letters, word: Letters): number {
 // biome-ignore format: a table
 const SOUND_ALIKES: Record<string, string> = {
   tr: "ch", tl: "ch", r: "l", v: "b", x: "s", sh: "s", f: "ph", k: "c", q: "c", z: "d", j: "d",
-  gi: "d", gh: "g", ngh: "ng", ng: "ng", w: "u",
+  gi: "d", gh: "g", w: "u",
 }
-const SOUND_ALIKE = /t[rl]|sh|ngh?|gi(?=[aeou])|gh|[rvxfkqzjw]/g
+const SOUND_ALIKE = /t[rl]|sh|(?<!n)gi(?=[aeou])|gh|[rvxfkqzjw]/g
 
 /** Merges the letters of a key that Japanese learners mix up: l and r, b and v, ch and tr. */
 export function mergeSoundAlikes(key: string): string {

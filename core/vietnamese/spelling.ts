@@ -22,8 +22,9 @@ export function plain(text: string): string {
     .replace(/đ/g, "d")
 }
 
+/** Takes composed (NFC) text. */
 export function syllablesOf(word: string): string[] {
-  return word.match(/[\p{L}\p{M}\p{N}]+/gu) ?? []
+  return word.match(/[\p{Script=Latin}\d]+/gu) ?? []
 }
 
 /** Moves the tone mark to where the lexicon puts it: hoà becomes hòa. */

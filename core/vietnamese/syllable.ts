@@ -1,20 +1,14 @@
 import { type Tone, toneOf, withoutTones } from "./tones"
 
 // biome-ignore format: a short list
-export const ONSETS = [
-  "", "b", "ch", "d", "đ", "g", "gi", "h", "k", "kh", "l", "m", "n", "ng", "nh", "p", "ph", "r",
-  "s", "t", "th", "tr", "v", "x",
-] as const
+export type Onset =
+  | "" | "b" | "ch" | "d" | "đ" | "g" | "gi" | "h" | "k" | "kh" | "l" | "m" | "n" | "ng" | "nh"
+  | "p" | "ph" | "r" | "s" | "t" | "th" | "tr" | "v" | "x"
 // biome-ignore format: a short list
-export const VOWELS = [
-  "a", "ă", "â", "e", "ê", "i", "iê", "o", "oo", "ô", "ơ", "u", "uô", "ư", "ươ",
-] as const
+export type Vowel =
+  | "a" | "ă" | "â" | "e" | "ê" | "i" | "iê" | "o" | "oo" | "ô" | "ơ" | "u" | "uô" | "ư" | "ươ"
 /** j is the closing i or y of tai and tay; w is the closing o or u of sao and sau. */
-export const CODAS = ["", "j", "w", "m", "n", "ng", "nh", "p", "t", "c", "ch"] as const
-
-export type Onset = (typeof ONSETS)[number]
-export type Vowel = (typeof VOWELS)[number]
-export type Coda = (typeof CODAS)[number]
+export type Coda = "" | "j" | "w" | "m" | "n" | "ng" | "nh" | "p" | "t" | "c" | "ch"
 
 /** A syllable's sounds, each under one of its spellings: c, k and q are all `k`. */
 export interface Syllable {

@@ -7,6 +7,7 @@ export interface GlossKey {
   key: string
   /** As the entry spells it; for a reading, the spelling that it reads. */
   written: string
+  reading: string
   word: Word
   senseIndex: number
   /** How far this is from being the word's main meaning. Ten is one level of rarity. */
@@ -28,8 +29,8 @@ const COST = {
   otherStem: 12,
 }
 
-const LINKING_END = /(?<=.)[なだ]$/
-const CLASS_END = /(?<=[^ぁ-ゖ]|..)(?:を?する|(?<![ぁ-ゖ]も|こ)[にのと])$/
+const LINKING_END = /(?<!^[こそあど]ん|^〜?)な$|[^ん〜]だ$/
+const CLASS_END = /(?<=[^ぁ-ゖ]|..)(?:を?する|(?<![もこ])[にのと])$/
 const POLITE_START = /^[おご](?=[^ぁ-ゖ])/
 
 function position(index: number, later: number): number {
@@ -45,18 +46,20 @@ function senseCost(sense: LexiconSense, index: number): number {
   )
 }
 
-/** How many kana a learner may leave off each end of the gloss, and at what cost. */
-function trimsOf(
-  { text }: Gloss,
-  sense: LexiconSense,
-): [start: number, end: number, cost: number][] {
-  const trims: [number, number, number][] = [[0, 0, 0]]
-  const isNoun = sense.part_of_speech === "noun" || sense.part_of_speech === "name"
-  const classEnd = isNoun ? undefined : CLASS_END.exec(text)?.[0]
-  if (classEnd) trims.push([0, classEnd.length, COST.otherStem])
-  else if (!isNoun && LINKING_END.test(text) && !/ん.$/.test(text))
-    trims.push([0, 1, COST.sameStem])
-  if (POLITE_START.test(text)) trims.push([1, 0, COST.otherStem])
+/** How many kana a learner may leave off each end of a gloss, and at what cost. */
+interface Trim {
+  start: number
+  end: number
+  extra: number
+}
+
+function trimsOf({ text }: Gloss, sense: LexiconSense): Trim[] {
+  const trims: Trim[] = [{ start: 0, end: 0, extra: 0 }]
+  if (POLITE_START.test(text)) trims.push({ start: 1, end: 0, extra: COST.otherStem })
+  if (sense.part_of_speech === "noun" || sense.part_of_speech === "name") return trims
+  const classEnd = CLASS_END.exec(text)?.[0]
+  if (classEnd) trims.push({ start: 0, end: classEnd.length, extra: COST.otherStem })
+  else if (LINKING_END.test(text)) trims.push({ start: 0, end: 1, extra: COST.sameStem })
   return trims
 }
 
@@ -71,14 +74,23 @@ export function glossKeysOf(word: Word): GlossKey[] {
         (gloss.text.includes("〜") ? COST.gap : 0)
       const trims = trimsOf(gloss, sense)
       const spellings = [gloss.text, ...gloss.spellings]
-      for (const form of new Set([...spellings, gloss.reading ?? gloss.text])) {
-        const folded = foldJapanese(form)
-        const spelled = spellings.includes(form) ? form : gloss.text
-        for (const [start, end, extra] of trims) {
-          const key = folded.slice(start, folded.length - end)
-          const written = spelled.slice(start, spelled.length - end).replace(/〜/g, "")
-          keys.push({ key, written, word, senseIndex, cost: cost + extra })
-        }
+      const reading = foldJapanese(gloss.reading ?? gloss.text)
+      const forms = spellings.map(foldJapanese)
+      if (!forms.includes(reading)) forms.push(reading)
+      for (const { start, end, extra } of trims) {
+        forms.forEach((form, index) => {
+          const spelled = (spellings[index] ?? gloss.text).replace(/〜/g, "")
+          const key = form.slice(start, form.length - end)
+          const written = spelled.slice(start, spelled.length - end)
+          keys.push({
+            key,
+            written,
+            reading: reading.slice(start, reading.length - end),
+            word,
+            senseIndex,
+            cost: cost + extra,
+          })
+        })
       }
     })
   })

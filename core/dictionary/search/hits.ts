@@ -1,5 +1,6 @@
 import type { Match, SearchResult } from "@/core/dictionary/schema"
 import type { Word } from "@/core/dictionary/word"
+import type { Candidate } from "./cover"
 
 /**
  * The ranking, cheapest first. A hit costs its tier, plus its word's rarity (0 to 60), plus a little
@@ -14,26 +15,30 @@ export const TIER = {
   keystrokes: 215,
   classifier: 230,
   romaji: 260,
+  sound: 260,
   origin: 280,
   inflected: 280,
   prefix: 320,
+  laterSyllable: 345,
   inside: 420,
   wrongMarks: 500,
   soundAlike: 510,
   plainPhrase: 560,
   slip: 600,
+  /** The start of a reading, and Vietnamese written in romaji by ear. */
+  remote: 640,
   sentence: 800,
 }
 
 /** The best hit for each word. One instance serves every search, which saves allocating per hit. */
 export class Hits {
-  private readonly costs: Float32Array
+  private readonly costs: Float64Array
   private readonly senses: Uint8Array
   private readonly matches: Match[]
   private found: number[] = []
 
   constructor(private readonly words: readonly Word[]) {
-    this.costs = new Float32Array(words.length).fill(Number.POSITIVE_INFINITY)
+    this.costs = new Float64Array(words.length).fill(Number.POSITIVE_INFINITY)
     this.senses = new Uint8Array(words.length)
     this.matches = words.map(() => "exact")
   }
@@ -54,6 +59,20 @@ export class Hits {
     this.costs[word.index] = cost + word.rarity
     this.senses[word.index] = senseIndex
     this.matches[word.index] = match
+  }
+
+  /** Says whether there were any. */
+  addAll(candidates: readonly Candidate[], match: Match, tier: number): boolean {
+    for (const { word, cost, senseIndex } of candidates)
+      this.add(word, match, tier + cost, senseIndex)
+    return candidates.length > 0
+  }
+
+  /** The words of a sentence keep its order, whatever their rarity. */
+  addInOrder(pieces: readonly Omit<Candidate, "cost">[], tier: number): void {
+    pieces.forEach(({ word, senseIndex }, place) => {
+      this.add(word, "sentence", tier - word.rarity + place / pieces.length, senseIndex)
+    })
   }
 
   /** Moves a word that has been added up to `place`, counted from 1, unless it is there already. */

@@ -2,13 +2,8 @@ import type { Match } from "@/core/dictionary/schema"
 import { type Groups, groupBy, NONE, PrefixTable, SubstringTable } from "@/core/dictionary/tables"
 import type { Word } from "@/core/dictionary/word"
 import { deinflect, stateForms } from "@/core/japanese/deinflect"
-import {
-  foldJapanese,
-  hasKanji,
-  isHiragana,
-  isSpellingOf,
-  looseReading,
-} from "@/core/japanese/kana"
+import { createRespellingTest, hasKanji, isHiragana, looseReading } from "@/core/japanese/kana"
+import { type Candidate, cheapestCover, type Piece } from "./cover"
 import { type GlossKey, glossKeysOf } from "./gloss-keys"
 import { type Hits, TIER } from "./hits"
 
@@ -19,6 +14,11 @@ const COST = {
   sameOrigin: -8,
   looseReading: 25,
   eachEnding: 2,
+  inflectedRomaji: 40,
+  /** 疲れる for the gloss 疲れた. */
+  state: 20,
+  skippedKana: 65,
+  skippedKanji: 150,
   notAtStart: 15,
   kanaInside: 60,
   eachExtraCharacter: 4,
@@ -26,9 +26,9 @@ const COST = {
 }
 const LONGEST_WORD = 12
 
-function addAll(hits: Hits, glosses: readonly GlossKey[], match: Match, cost: number): boolean {
-  for (const gloss of glosses) hits.add(gloss.word, match, cost + gloss.cost, gloss.senseIndex)
-  return glosses.length > 0
+/** かった may be 勝つ, whose last kana is written out, but not カツ. */
+function conjugating(glosses: readonly GlossKey[], form: string): GlossKey[] {
+  return glosses.filter(({ written }) => written.endsWith(form.slice(-1)))
 }
 
 /** Glosses and origins by folded key. Each `find` adds its hits; some say whether any was whole. */
@@ -81,46 +81,30 @@ export class JapaneseIndex {
   }
 
   findReadingStarts(hits: Hits, kana: string, match: Match): void {
-    addAll(hits, this.readings.extending(looseReading(kana)), match, TIER.slip)
+    hits.addAll(this.readings.extending(looseReading(kana)), match, TIER.slip)
   }
 
-  findInflected(
-    hits: Hits,
-    key: string,
-    tier: number = TIER.inflected,
-    match: Match = "inflected",
-  ): boolean {
-    let fits = false
-    for (const { text, conjugates, steps } of deinflect(key)) {
-      if (text.length < 2 && !hasKanji(text)) continue
-      const spelled = match === "romaji" ? this.readings.get(looseReading(text)) : this.get(text)
-      // かった may be 勝つ, but not カツ.
-      const glosses = conjugates
-        ? spelled.filter(({ written }) => written.endsWith(text.slice(-1)))
-        : spelled
-      fits = addAll(hits, glosses, match, tier + steps * COST.eachEnding) || fits
-    }
-    for (const state of stateForms(key)) {
-      const glosses = this.get(state).filter(({ written }) => written.endsWith(state.slice(-1)))
-      fits =
-        addAll(hits, glosses, match, tier - TIER.inflected + TIER.folded + COST.looseReading) ||
-        fits
-    }
-    return fits
+  findRomaji(hits: Hits, kana: string): boolean {
+    const fits = this.findReading(hits, kana, "romaji", TIER.romaji)
+    const inflected = this.inflections(kana, (form) => this.readings.get(looseReading(form)))
+    return hits.addAll(inflected, "romaji", TIER.inflected + COST.inflectedRomaji) || fits
+  }
+
+  findInflected(hits: Hits, key: string): boolean {
+    const states = stateForms(key).flatMap((form) => conjugating(this.get(form), form))
+    const fits = hits.addAll(states, "inflected", TIER.folded + COST.state)
+    return hits.addAll(this.inflections(key), "inflected", TIER.inflected) || fits
   }
 
   /** Spellings with more or fewer kanji than the entry lists: たべ物, 申込み. */
   findRespelled(hits: Hits, key: string): boolean {
     const kanji = [...key].find(hasKanji)
-    const glosses = (kanji ? [kanji, ...this.parts.holding(kanji)] : [])
-      .flatMap((other) => this.get(other))
-      .filter(({ key: spelling, word, senseIndex }) =>
-        word.entry.senses[senseIndex]?.glosses.some(
-          ({ text, reading }) =>
-            text === spelling && reading && isSpellingOf(key, text, foldJapanese(reading)),
-        ),
-      )
-    return addAll(hits, glosses, "meaning", TIER.folded + COST.otherScript)
+    if (!kanji || key.length > LONGEST_WORD) return false
+    const isRespelling = createRespellingTest(key)
+    const glosses = [kanji, ...this.parts.holding(kanji)]
+      .filter((other) => Math.abs(other.length - key.length) <= 2)
+      .flatMap((other) => this.get(other).filter(({ reading }) => isRespelling(other, reading)))
+    return hits.addAll(glosses, "meaning", TIER.folded + COST.otherScript)
   }
 
   findParts(hits: Hits, key: string): void {
@@ -128,26 +112,41 @@ export class JapaneseIndex {
     for (const longer of this.parts.holding(key)) {
       const extra = Math.min(longer.length - key.length, 5) * COST.eachExtraCharacter
       const cost = TIER.inside + extra + (longer.startsWith(key) ? 0 : inside)
-      addAll(hits, this.get(longer), "meaning_part", cost)
+      hits.addAll(this.get(longer), "meaning_part", cost)
       for (const word of this.origins.get(longer) ?? NONE)
         hits.add(word, "kanji", cost + COST.partOfOrigin)
     }
   }
 
-  /** The words of a longer text, the longest at each place: 水を飲みたい gives nước and uống. */
-  findWords(hits: Hits, key: string): void {
-    for (let start = 0; start < key.length; start++) {
-      for (let end = Math.min(key.length, start + LONGEST_WORD); end > start; end--) {
+  /**
+   * The words of a longer text: 水を飲みたい gives nước and uống. Katakana must be loanwords from
+   * end to end, or any name would fall apart into short Japanese words.
+   */
+  wordsIn(key: string, isKatakana: boolean): Piece[] {
+    return cheapestCover(
+      key.length,
+      (start, end) => {
         const piece = key.slice(start, end)
-        if (piece.length < 2 && !hasKanji(piece)) continue
-        const fits =
-          addAll(hits, this.get(piece), "sentence", TIER.sentence) ||
-          this.findInflected(hits, piece, TIER.sentence, "sentence")
-        if (!fits) continue
-        start = end - 1
-        break
+        if (piece.length < 2 && !hasKanji(piece)) return []
+        if (isKatakana) return this.get(piece).filter(({ written }) => /^[ァ-ー]{3}/.test(written))
+        return [...this.get(piece), ...this.inflections(piece)]
+      },
+      isKatakana
+        ? undefined
+        : (at) => (hasKanji(key.charAt(at)) ? COST.skippedKanji : COST.skippedKana),
+    )
+  }
+
+  private inflections(key: string, lookUp?: (form: string) => readonly GlossKey[]): Candidate[] {
+    const found: Candidate[] = []
+    for (const { text, conjugates, steps } of deinflect(key)) {
+      if (text.length < 2 && !hasKanji(text)) continue
+      const glosses = lookUp ? lookUp(text) : this.get(text)
+      for (const { word, senseIndex, cost } of conjugates ? conjugating(glosses, text) : glosses) {
+        found.push({ word, senseIndex, cost: cost + steps * COST.eachEnding })
       }
     }
+    return found
   }
 
   private get(key: string): readonly GlossKey[] {

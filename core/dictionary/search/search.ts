@@ -1,4 +1,4 @@
-/** Decides which readings of a query to try. Costlier guesses run only when little else fits. */
+/** Decides which readings of a query to try. Wilder guesses run only when little else fits. */
 import { toRomaji } from "wanakana"
 
 import { MAX_QUERY_LENGTH, type SearchReply, type Segment } from "@/core/dictionary/schema"
@@ -18,7 +18,12 @@ const FEW_HITS = 5
 const INPUT_METHODS = ["telex", "vni"] as const
 /** Words up to this level, side by side, are likelier a phrase than a slip for some other word. */
 const PLAIN_PHRASE_LEVEL = 2
-const HAS_LATIN = /[a-zà-ỹ]/i
+const LATIN = /[A-Za-zÀ-ỹ]/
+const ONLY_ASCII = /^[ -~]+$/
+const SEPARATOR = /[^A-Za-zÀ-ỹ\d]/
+const KATAKANA = /[ァ-ヺ]/
+/** What a Japanese keyboard makes of typed Vietnamese: khong comes out as kほんg. */
+const HALF_CONVERTED = /^[b-df-hj-np-tv-zぁ-ゖ ]+$/
 
 export function createSearch(
   words: readonly Word[],
@@ -34,57 +39,59 @@ export function createSearch(
     const romaji = readRomaji(text)
     if (!romaji) return false
     const { kana, unfinished } = romaji
-    let fits = false
-    if (!unfinished) {
-      fits = japanese.findReading(hits, kana, "romaji", TIER.romaji)
-      fits = japanese.findInflected(hits, kana, TIER.prefix, "romaji") || fits
-      if (hits.size === 0) sounds.find(hits, kana, TIER.slip)
-    }
+    const fits = !unfinished && japanese.findRomaji(hits, kana)
+    if (!unfinished && hits.size === 0) sounds.find(hits, kana, TIER.remote)
     if (hits.size < FEW_HITS && kana.length > 2) japanese.findReadingStarts(hits, kana, "romaji")
     return fits
   }
 
-  function findSentence(text: string): Segment[] | undefined {
-    const spans = split(text)
-    const pieces = spans.filter(({ start, end }) => HAS_LATIN.test(text.slice(start, end)))
-    const known = spans.flatMap(({ word }) => word ?? [])
-    const isPlain = pieces.every(({ word }) => word && word.entry.level <= PLAIN_PHRASE_LEVEL)
-    const isUnexplained = hits.size === 0
-    known.forEach((word, place) => {
-      // In the sentence's order, not by rarity.
-      hits.add(
-        word,
-        "sentence",
-        (isPlain ? TIER.plainPhrase : TIER.sentence) - word.rarity + place / known.length,
-      )
-    })
-    const isSentence = known.length > 1 || (isUnexplained && known.length > 0 && spans.length > 1)
-    return isSentence ? spans.map((span) => toSegment(text, span)) : undefined
+  /** Splits whichever reading of the query leaves the fewest syllables unknown. */
+  function findSentence(readings: string[]): Segment[] | undefined {
+    const [best] = readings
+      .filter((text) => SEPARATOR.test(text))
+      .map((text) => {
+        const spans = split(text)
+        const unknown = spans.filter(
+          ({ word, start, end }) => !word && LATIN.test(text.slice(start, end)),
+        )
+        return { text, spans, unknown: unknown.length }
+      })
+      .sort((a, b) => a.unknown - b.unknown)
+    if (!best) return undefined
+
+    const known = best.spans.filter((span): span is Required<Span> => span.word !== undefined)
+    const isPlain =
+      best.unknown === 0 && known.every(({ word }) => word.entry.level <= PLAIN_PHRASE_LEVEL)
+    const isSentence = known.length > 1 || (hits.size === 0 && known.length > 0)
+    hits.addInOrder(known, isPlain ? TIER.plainPhrase : TIER.sentence)
+    return isSentence ? best.spans.map((span) => toSegment(best.text, span)) : undefined
   }
 
   function findLatin(text: string): Segment[] | undefined {
     const typed = toLetters(text)
     if (!typed.key) return undefined
+    const readings = [text]
     const isWord = vietnamese.findWhole(hits, typed, text)
     let fits = isWord
     for (const method of INPUT_METHODS) {
       for (const decoded of decodeKeystrokes(text.toLowerCase(), method)) {
         fits = vietnamese.findDecoded(hits, toLetters(decoded), method) || fits
+        if (isMostlyKeystrokes(text, decoded)) readings.push(decoded)
       }
     }
     vietnamese.findStarting(hits, typed)
     vietnamese.findInside(hits, typed)
     if (!isWord || text.includes(" ")) vietnamese.findAfterClassifier(hits, typed)
-    if (/^[ -~]+$/.test(text)) japanese.findWhole(hits, foldJapanese(text), text)
+    if (ONLY_ASCII.test(text)) fits = japanese.findWhole(hits, foldJapanese(text), text) || fits
     const isRomaji = findRomaji(text)
     vietnamese.findSoundAlikes(hits, typed)
     if (fits) return undefined
     if (!isRomaji || hits.size < FEW_HITS) vietnamese.findSlips(hits, typed)
-    return /[^\p{L}\p{N}]/u.test(text) ? findSentence(text) : undefined
+    if (hits.size === 0 && !SEPARATOR.test(text)) readings.push(vietnamese.withSpaces(typed, text))
+    return findSentence(readings)
   }
 
-  function findJapanese(text: string): boolean {
-    const key = foldJapanese(text)
+  function findJapanese(text: string, key: string): void {
     const isKana = isHiragana(key)
     let fits = japanese.findWhole(hits, key, text)
     fits = japanese.findInflected(hits, key) || fits
@@ -92,24 +99,24 @@ export function createSearch(
     fits ||= isKana
       ? japanese.findReading(hits, key, "meaning", TIER.inflected)
       : japanese.findRespelled(hits, key)
-    if (isKana && /[ァ-ヺ]/.test(text)) sounds.find(hits, key, TIER.romaji)
+    if (isKana && KATAKANA.test(text)) sounds.find(hits, key, TIER.sound, fits ? 1 : undefined)
     else if (isKana && !fits) sounds.find(hits, key, TIER.inside)
     japanese.findParts(hits, key)
     if (isKana && (key.length === 1 || hits.size === 0))
       japanese.findReadingStarts(hits, key, "meaning_part")
-    return hits.size > 0
   }
 
   function find(text: string): Segment[] | undefined {
     if (!hasJapanese(text)) return findLatin(text)
-    if (findJapanese(text)) return undefined
-    // A Japanese keyboard turns typed khong into kほんg.
-    const isHalfConverted =
-      /^[a-zぁ-ゖ ]+$/.test(text) && /[a-z]/.test(text) && !/[aeiou]/.test(text)
-    const segments = HAS_LATIN.test(text)
-      ? findLatin(isHalfConverted ? toRomaji(text) : text)
+    const key = foldJapanese(text)
+    findJapanese(text, key)
+    if (hits.size > 0) return undefined
+    const segments = LATIN.test(text)
+      ? findLatin(HALF_CONVERTED.test(text) ? toRomaji(text) : text)
       : undefined
-    if (hits.size === 0) japanese.findWords(hits, foldJapanese(text))
+    const isKatakana = isHiragana(key) && !/[ぁ-ゖ]/.test(text)
+    if (hits.size === 0) hits.addInOrder(japanese.wordsIn(key, isKatakana), TIER.sentence)
+    if (hits.size === 0 && isKatakana) hits.addInOrder(sounds.wordsIn(key), TIER.sentence)
     return segments
   }
 
@@ -119,7 +126,15 @@ export function createSearch(
     }
     hits.clear()
     const segments = find(tidy(query))
-    const reply = { results: hits.results(limit), total: hits.size }
-    return segments ? { ...reply, segments } : reply
+    const reply: SearchReply = { results: hits.results(limit), total: hits.size }
+    if (segments) reply.segments = segments
+    return reply
   }
+}
+
+/** One odd word, such as a foreign name, does not make a sentence Telex. */
+function isMostlyKeystrokes(text: string, decoded: string): boolean {
+  const typed = text.toLowerCase().split(" ")
+  const changed = decoded.split(" ").filter((syllable, index) => syllable !== typed[index])
+  return typed.length > 1 && changed.length * 2 >= typed.length
 }

@@ -26,6 +26,7 @@ import {
   WRONG_Y,
 } from "@/core/vietnamese/letters"
 import { syllablesOf } from "@/core/vietnamese/spelling"
+import { cheapestCover } from "./cover"
 import { type Hits, TIER } from "./hits"
 
 /** What each shortfall adds to a hit's cost. Ten is one level of rarity. */
@@ -50,6 +51,7 @@ const SLIP_COST: Record<Slip, number> = {
   changed: 25,
 }
 const SHORTEST_SLIP = 3
+const EVERYDAY_LEVEL = 3
 
 /** A headword from its second or a later syllable on. */
 interface Tail {
@@ -175,7 +177,7 @@ export class VietnameseIndex {
         if (!isSeveral && !isBoundary(spelling, offset + typed.key.length)) continue
         const unlike = differences(typed, spelling, offset)
         if (!(unlike & WRONG))
-          hits.add(spelling.word, "syllable", TIER.inside + shortfall(unlike, typedMarks))
+          hits.add(spelling.word, "syllable", TIER.laterSyllable + shortfall(unlike, typedMarks))
       }
     }
   }
@@ -199,6 +201,25 @@ export class VietnameseIndex {
         }
       }
     }
+  }
+
+  /** Puts spaces into one run of letters, if it is all everyday words: camonban. */
+  withSpaces(typed: Letters, text: string): string {
+    const pieces = cheapestCover(typed.key.length, (start, end) =>
+      this.spellings
+        .get(typed.key.slice(start, end))
+        .filter(({ word, text }) => text === word.entry.vi && word.entry.level <= EVERYDAY_LEVEL)
+        .filter((spelling) => !(differences(sliceLetters(typed, start, end), spelling) & WRONG))
+        .map(({ word }) => ({ word, cost: 0 })),
+    )
+    let end = 0
+    return pieces
+      .flatMap(({ word }) => syllablesOf(word.entry.vi))
+      .map(({ length }) => {
+        end += length
+        return text.slice(end - length, end)
+      })
+      .join(" ")
   }
 
   findSoundAlikes(hits: Hits, typed: Letters): void {
