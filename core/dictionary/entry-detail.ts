@@ -48,7 +48,7 @@ export function createEntryPages(
   const byPlain = groupBy(ranked, ({ summary }) => summary.vi_plain)
   const byKanji: Groups<Word> = new Map()
   for (const word of ranked) {
-    for (const kanji of word.entry.origin ?? "") if (kanji !== "-") addTo(byKanji, kanji, word)
+    for (const kanji of new Set(word.entry.origin)) if (kanji !== "-") addTo(byKanji, kanji, word)
   }
 
   function resolve(headwords: string[]): WordLink[] {

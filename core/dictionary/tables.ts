@@ -4,10 +4,10 @@ export type Groups<T> = Map<string, T[]>
 
 export const NONE: readonly never[] = []
 
-export function addTo<K, T>(groups: Map<K, T[]>, key: K, value: T): void {
+export function addTo<T>(groups: Groups<T>, key: string, value: T): void {
   const group = groups.get(key)
-  if (!group) groups.set(key, [value])
-  else if (group[group.length - 1] !== value) group.push(value)
+  if (group) group.push(value)
+  else groups.set(key, [value])
 }
 
 export function groupBy<T>(values: Iterable<T>, keyOf: (value: T) => string | null): Groups<T> {
@@ -80,7 +80,7 @@ export class SubstringTable {
       const keys = this.byPiece.get(text.slice(at, at + 2)) ?? NONE
       if (keys.length < fewest.length) fewest = keys
     }
-    return fewest.filter((key) => key !== text && key.includes(text))
+    return fewest.filter((key, at) => key !== text && key !== fewest[at + 1] && key.includes(text))
   }
 }
 

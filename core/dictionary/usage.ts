@@ -52,10 +52,18 @@ function createLongestMatch(words: readonly Word[]): (example: string) => (Word 
   }
 }
 
-/** Adds each word's frequency to its `rarity`, and returns the model that splits sentences. */
+function usesOf({ translations, entry }: Word): number {
+  return translations.length + entry.senses.length
+}
+
+export function rarityOfUses(uses: number): number {
+  return Math.max(0, FREQUENCY_RARITY.most - FREQUENCY_RARITY.perHalving * Math.log2(1 + uses))
+}
+
+/** Completes each word's `rarity` and `translations`, and returns the model that splits sentences. */
 export function learnUsage(words: readonly Word[]): Surprise {
   const wordsIn = createLongestMatch(words)
-  const counts = words.map(() => ({ uses: 0, elsewhere: 0 }))
+
   const pairs = new Map<number, number>()
   const pairOf = (first: Word, second: Word): number => first.index * words.length + second.index
 
@@ -65,11 +73,9 @@ export function learnUsage(words: readonly Word[]): Surprise {
     for (const sense of owner.entry.senses) {
       let previous: Word | undefined
       for (const word of wordsIn(sense.example_vi)) {
-        const count = word && counts[word.index]
-        if (count) {
+        if (word) {
           total++
-          count.uses++
-          if (word !== owner) count.elsewhere++
+          if (word !== owner) word.translations.push(sense.example_ja)
           const pair = previous && pairOf(previous, word)
           if (pair !== undefined) pairs.set(pair, (pairs.get(pair) ?? 0) + 1)
         }
@@ -78,15 +84,12 @@ export function learnUsage(words: readonly Word[]): Surprise {
     }
   }
 
-  for (const word of words) {
-    const doublings = Math.log2(1 + (counts[word.index]?.elsewhere ?? 0))
-    word.rarity += Math.max(0, FREQUENCY_RARITY.most - FREQUENCY_RARITY.perHalving * doublings)
-  }
+  for (const word of words) word.rarity += rarityOfUses(word.translations.length)
 
   return (word, previous) => {
-    const alone = ((counts[word.index]?.uses ?? 0) + ASSUMED_USES[word.entry.level]) / total
+    const alone = (usesOf(word) + ASSUMED_USES[word.entry.level]) / total
     const together = previous && pairs.get(pairOf(previous, word))
-    const inContext = together ? together / ((counts[previous.index]?.uses ?? 0) + 1) : 0
+    const inContext = together ? together / (usesOf(previous) + 1) : 0
     return WORD_COST - Math.log((1 - CONTEXT_SHARE) * alone + CONTEXT_SHARE * inContext)
   }
 }

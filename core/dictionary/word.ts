@@ -9,6 +9,8 @@ export interface Word {
   summary: DictEntry
   /** From 0 for the commonest word to 60; one level is 10. `learnUsage` adds the frequency. */
   rarity: number
+  /** The Japanese of other entries' examples that use this word. `learnUsage` fills it. */
+  translations: string[]
 }
 
 /** The headword, or one of its other spellings. */
@@ -17,10 +19,16 @@ export interface Spelling extends Letters {
   text: string
 }
 
-export const LEVEL_RARITY = 10
+const LEVEL_RARITY = 10
 
 export function toWord(entry: LexiconEntry, index: number): Word {
-  return { index, entry, summary: summarize(entry), rarity: (entry.level - 1) * LEVEL_RARITY }
+  return {
+    index,
+    entry,
+    summary: summarize(entry),
+    rarity: (entry.level - 1) * LEVEL_RARITY,
+    translations: [],
+  }
 }
 
 export function spellingsOf(word: Word): Spelling[] {

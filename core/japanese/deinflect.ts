@@ -128,7 +128,7 @@ const RULES: Rule[] = [
 /** Stems that are no word alone: typed text is never taken for one. */
 const BOUND: Form[] = ["nai", "masu", "ba", "you"]
 const MOST_STEPS = 8
-const POLITE_START = /^[おご御](?:[^ぁ-ゖ]|..)/
+const POLITE_START = /^[おご御][^ぁ-ゖー]/
 
 const RULES_BY_LAST_KANA = new Map<string, Rule[]>()
 for (const rule of RULES) {

@@ -1,5 +1,6 @@
 const KANJI = /[々\u3400-\u9fff\uf900-\ufaff\ud840-\ud87f]/
 const KANA = /[ぁ-ゖァ-ヺ]/
+const KATAKANA = /[ァ-ヺ]/
 const ONLY_HIRAGANA = /^[ぁ-ゖー]+$/
 const FOLDED = /^[ぁ-ゖ\u4e00-\u9fff]*$/
 const KATAKANA_OFFSET = "ア".charCodeAt(0) - "あ".charCodeAt(0)
@@ -8,6 +9,10 @@ const DASH_AFTER_KANA = /([ぁ-ゖァ-ヶ])[-‐–—―−]/g
 
 export function hasKanji(text: string): boolean {
   return KANJI.test(text)
+}
+
+export function hasKatakana(text: string): boolean {
+  return KATAKANA.test(text)
 }
 
 export function hasJapanese(text: string): boolean {

@@ -8,7 +8,7 @@ const LONG_VOWELS: Record<string, string> = {
 }
 /** Spares most Vietnamese the conversion: other letters, or consonants that no mora joins. */
 const NOT_ROMAJI =
-  /[^a-z'’āâīîūûēêōô -]|[lqx]|c(?![ch])|[gkpt]h|tr|ng(?![aiueoyāâīîūûēêōô])|[gkpt] /
+  /[^a-z'’āâīîūûēêōô -]|[lqx]|c(?![ch])|[gkpt]h|tr|ng(?![aiueoyāâīîūûēêōô])|[bcdfgjkmprstvwyz] /
 
 /**
  * Hepburn, Kunrei or keyboard romaji as hiragana, or undefined if the text is none of them.

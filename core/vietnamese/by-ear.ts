@@ -9,7 +9,7 @@ import {
   VOWELS_HEARD,
 } from "./heard-as"
 import { syllablesOf } from "./spelling"
-import { parseSyllable } from "./syllable"
+import { asSpoken, parseSyllable } from "./syllable"
 
 /** A tree of words by their sounds: onset, glide, vowel and coda, syllable after syllable. */
 interface Node<T> {
@@ -33,7 +33,8 @@ export function createEarFinder<T>(
   function soundsOf(text: string): Hearing[][] {
     const known = bySyllable.get(text)
     if (known) return known
-    const parts = parseSyllable(text)
+    const written = parseSyllable(text)
+    const parts = written && asSpoken(written, "hanoi")
     const sounds = parts
       ? [
           ONSETS_HEARD[parts.onset],

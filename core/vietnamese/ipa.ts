@@ -1,4 +1,4 @@
-import type { Coda, Onset, Syllable, Vowel } from "./syllable"
+import { asSpoken, type Coda, type Onset, type Syllable, type Vowel } from "./syllable"
 import { type Dialect, TONE_FACTS } from "./tones"
 
 // biome-ignore format: a table
@@ -59,7 +59,8 @@ function toneIpa({ tone }: Syllable, dialect: Dialect): string {
   return letters.join("")
 }
 
-export function toIpa(syllable: Syllable, dialect: Dialect): string {
+export function toIpa(written: Syllable, dialect: Dialect): string {
+  const syllable = asSpoken(written, dialect)
   const { vowel, coda } = syllable
   const rime = RIME_IPA[dialect][vowel + coda] ?? VOWEL_IPA[vowel] + CODA_IPA[dialect][coda]
   return startIpa(syllable, dialect) + rime + toneIpa(syllable, dialect)

@@ -1,14 +1,15 @@
 import { soundsToKatakana } from "@/core/japanese/sounds"
 import { CODAS_HEARD, hearings, ONSETS_HEARD, VOWELS_HEARD } from "./heard-as"
-import type { Syllable } from "./syllable"
+import { asSpoken, type Syllable } from "./syllable"
 
 function usual(row: string): string {
   return hearings(row)[0]?.sound ?? ""
 }
 
-function rimeSounds({ vowel, coda }: Syllable): string {
-  const sound = usual(VOWELS_HEARD[vowel])
-  if (coda === "") return sound.length > 1 ? `${sound[0]}a` : `${sound}-`
+function rimeSounds({ glide, vowel, coda }: Syllable): string {
+  const sound = glide && vowel === "iê" && coda ? "e" : usual(VOWELS_HEARD[vowel])
+  if (!coda && sound.length > 1) return `${sound[0]}a`
+  if (!coda) return glide ? sound : `${sound}-`
   if (coda === "w" && (vowel === "a" || vowel === "e")) return `${sound}o`
   const offglide = vowel === "a" && (coda === "nh" || coda === "ch") ? "i" : ""
   return sound + offglide + usual(CODAS_HEARD[coda])
@@ -20,7 +21,8 @@ function glideSound({ onset, glide, vowel }: Syllable): string {
 }
 
 /** The nearest katakana to the Hanoi sound, as phrase books write it. */
-export function toKatakanaHint(syllable: Syllable): string {
+export function toKatakanaHint(written: Syllable): string {
+  const syllable = asSpoken(written, "hanoi")
   const onset = usual(ONSETS_HEARD[syllable.onset])
   return soundsToKatakana(onset + glideSound(syllable) + rimeSounds(syllable))
 }

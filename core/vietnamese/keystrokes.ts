@@ -17,20 +17,20 @@ interface Keys {
 
 /** In the order of TONES. */
 const TONE_KEYS = { telex: "zfsrxj", vni: "021345" }
-const HAS_KEYS = { telex: /w|d.*d|([aeo])\S*\1|[aăâeêioôơuưy]\S*[fsrxjz]/, vni: /\D\d/ }
+const HAS_KEYS = { telex: /w|d\S*d|([aeo])\S*\1|[aăâeêioôơuưy]\S*[fsrxjz]/, vni: /\D\d/ }
 const CIRCUMFLEXED: Record<string, string> = { a: "â", e: "ê", o: "ô" }
 const HAS_VOWEL = /[aăâeêioôơuưy]/
 /** nghieengs and dduwowngf are as long as a syllable's keys get. */
 const LONGEST_SYLLABLE = 9
 const RUN = /[a-zà-ỹ][a-zà-ỹ\d]*/g
-const LONGEST_RUN = 30
-const MOST_READINGS = 4
+const LONGEST_RUN = 40
 
 function readTelex(typed: string): Keys {
   const keys: Keys = { letters: "" }
   for (const key of typed) {
     const tone = TONES[TONE_KEYS.telex.indexOf(key)]
-    if (tone && HAS_VOWEL.test(keys.letters)) keys.tone = tone
+    // After one tone key, only z can change it: another begins the next syllable.
+    if (tone && HAS_VOWEL.test(keys.letters) && (!keys.tone || key === "z")) keys.tone = tone
     else if (key === "d" && keys.letters.startsWith("d")) keys.stroke = true
     else if (key === "w") {
       if (!/[aouăơư]/.test(keys.letters)) keys.letters += "u"
@@ -83,40 +83,43 @@ export function decodeSyllable(typed: string, method: InputMethod): string {
   return compose(method === "telex" ? readTelex(typed) : readVni(typed))
 }
 
-/** Cuts keys typed without spaces into syllables. An s may be a tone or a letter, so ways differ. */
-function cutRun(run: string, method: InputMethod, seen = new Map<string, string[]>()): string[] {
-  const ways = seen.get(run) ?? []
-  if (seen.has(run)) return ways
-  seen.set(run, ways)
-  for (let end = Math.min(run.length, LONGEST_SYLLABLE); end > 0; end--) {
-    if (/\d/.test(run.charAt(end)) || ways.length >= MOST_READINGS) continue
-    const first = decodeSyllable(run.slice(0, end), method)
-    if (!parseSyllable(first)) continue
-    if (end === run.length) {
-      ways.push(first)
-      break
+/** Cuts keys typed without spaces into syllables, every way: an s may be a tone or a letter. */
+function cutRun(run: string, method: InputMethod, beginsWord: (text: string) => boolean): string[] {
+  const ways = [{ text: "", at: 0 }]
+  for (const { text, at } of ways) {
+    for (let end = at + 1; end <= Math.min(run.length, at + LONGEST_SYLLABLE); end++) {
+      const keys = run.slice(at, end)
+      if (!HAS_VOWEL.test(keys.replace("w", "u")) || /\d/.test(run.charAt(end))) continue
+      const syllable = decodeSyllable(keys, method)
+      if (!beginsWord(text + syllable)) break
+      if (parseSyllable(syllable)) ways.push({ text: text + syllable, at: end })
     }
-    ways.push(...cutRun(run.slice(end), method, seen).map((rest) => `${first} ${rest}`))
   }
-  return ways
+  return ways.filter(({ at }) => at === run.length).map(({ text }) => text)
 }
 
 /** Telex has the same keys for ô as for the oo of soóc. */
-function withDoubleO(text: string): string[] {
-  const other = text
+function withDoubleO(text: string): string {
+  return text
     .normalize("NFD")
     .replace(/o(\u0323?)\u0302(?=\p{M}?(?:c|ng))/gu, "oo$1")
     .normalize("NFC")
-  return other === text ? [text] : [text, other]
 }
 
-/** What lower-case text may spell under an input method; nothing if it holds none of its keys. */
-export function decodeKeystrokes(text: string, method: InputMethod): string[] {
+/**
+ * What lower-case text may spell under an input method; nothing if it holds none of its keys.
+ * `beginsWord` rules out the cuts of a run of keys that lead to no word.
+ */
+export function decodeKeystrokes(
+  text: string,
+  method: InputMethod,
+  beginsWord: (text: string) => boolean,
+): string[] {
   if (!HAS_KEYS[method].test(text)) return []
-  const cuts = !text.includes(" ") && text.length <= LONGEST_RUN ? cutRun(text, method) : []
+  const spaced = text.replace(RUN, (run) => decodeSyllable(run, method))
   const readings =
-    cuts.length > 0 ? cuts : [text.replace(RUN, (run) => decodeSyllable(run, method))]
-  return readings
-    .flatMap(method === "telex" ? withDoubleO : (reading) => reading)
-    .filter((reading) => reading !== text && /[^ -~]/.test(reading))
+    method === "telex" && /o\S?o/.test(text) ? [spaced, withDoubleO(spaced)] : [spaced]
+  if (!text.includes(" ") && text.length <= LONGEST_RUN)
+    readings.push(...cutRun(text, method, beginsWord))
+  return [...new Set(readings)].filter((reading) => reading !== text && /[^ -~]/.test(reading))
 }

@@ -1,4 +1,4 @@
-import { type Tone, toneOf, withoutTones } from "./tones"
+import { type Dialect, type Tone, toneOf, withoutTones } from "./tones"
 
 // biome-ignore format: a short list
 export type Onset =
@@ -90,5 +90,13 @@ export function parseSyllable(text: string): Syllable | undefined {
   const letters = withoutTones(text.toLowerCase())
   const onset = ONSET.exec(letters)?.[0] ?? ""
   const rime = RIMES.get(rimeAfter(onset, letters.slice(onset.length)))
-  return rime && { onset: ONSET_SOUNDS[onset] ?? (onset as Onset), tone: toneOf(text), ...rime }
+  if (!rime) return undefined
+  const glide = rime.glide || onset === "qu"
+  return { ...rime, glide, onset: ONSET_SOUNDS[onset] ?? (onset as Onset), tone: toneOf(text) }
+}
+
+/** quốc sounds like cuốc in Hanoi, and like quấc in Saigon. */
+export function asSpoken(syllable: Syllable, dialect: Dialect): Syllable {
+  if (!syllable.glide || syllable.vowel !== "uô") return syllable
+  return dialect === "hanoi" ? { ...syllable, glide: false } : { ...syllable, vowel: "â" }
 }

@@ -114,7 +114,7 @@ function readSenses(
   rows.forEach((row, index) => {
     attempt(row, problems, () => {
       const { cells } = row
-      const barred = COLUMNS.find((column) => cells[column].includes("|"))
+      const barred = COLUMNS.find((column) => tidy(cells[column]).includes("|"))
       if (barred) throw new FieldError(`the ${barred} may not hold a |`)
       const text = wholeNumber(cells.sense) || (current.length === 0 ? String(index + 1) : "")
       if (!/^[1-9]\d?$/.test(text))
@@ -133,15 +133,19 @@ function readSenses(
 export function entryOf(
   id: string,
   rows: SenseRow[],
-  currentSenses: readonly LexiconSense[],
+  before: LexiconEntry | undefined,
   problems: RowProblem[],
 ): LexiconEntry | undefined {
   const [first] = rows
   if (!first) return undefined
   const problemsBefore = problems.length
+  // Without the first sense's row, empty cells say nothing about the entry as a whole.
+  const [stored] =
+    before && !rows.some(({ cells }) => wholeNumber(cells.sense) === "1") ? rowsOf(before) : []
+  const fallback = { number: first.number, cells: stored ?? first.cells }
 
   const shared = <T>(column: Column, parse: (cell: string) => T): T | undefined => {
-    const [source = first, ...others] = rows.filter(({ cells }) => cells[column])
+    const [source = fallback, ...others] = rows.filter(({ cells }) => cells[column])
     const other = others.find(({ cells }) => cells[column] !== source.cells[column])
     if (other)
       problems.push({
@@ -157,7 +161,7 @@ export function entryOf(
     topics: shared("topics", (cell) => parseTopics(listOf(cell))) ?? [],
     origin:
       (vi && shared("kanji", (cell) => parseOrigin(tidy(cell).replace(/ー/g, "-"), vi))) || null,
-    senses: readSenses(rows, currentSenses, problems),
+    senses: readSenses(rows, before?.senses ?? [], problems),
     also: shared("also", listOf) ?? [],
     related: shared("related", listOf) ?? [],
     opposite: shared("opposite", listOf) ?? [],

@@ -51,8 +51,12 @@ function readChanges(
   }
   return [...byId].flatMap(([id, group]) => {
     const before = current.get(id)
-    const keptSenses = before && group.some(({ cells }) => cells.id) ? before.senses : []
-    const entry = entryOf(id, group, keptSenses, problems)
+    const entry = entryOf(
+      id,
+      group,
+      group.some(({ cells }) => cells.id) ? before : undefined,
+      problems,
+    )
     if (!entry || (before && formatEntry(before) === formatEntry(entry))) return []
     return { entry, before, row: group[0]?.number ?? 1 }
   })

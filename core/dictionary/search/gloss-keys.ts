@@ -1,4 +1,5 @@
 import type { Gloss, LexiconSense } from "@/core/dictionary/schema"
+import { rarityOfUses } from "@/core/dictionary/usage"
 import type { Word } from "@/core/dictionary/word"
 import { foldJapanese } from "@/core/japanese/kana"
 
@@ -16,6 +17,9 @@ export interface GlossKey {
 
 const COST = {
   laterSense: 7,
+
+  /** The gloss is also the word's origin, as 注意 is for chú ý. */
+  sameOrigin: -12,
   laterGloss: 20,
   eachFurther: 2,
   qualified: 9,
@@ -26,11 +30,13 @@ const COST = {
   classifier: 12,
   /** Leaving out な, だ or お changes nothing; leaving out する, に or の changes the word class. */
   sameStem: 2,
-  otherStem: 12,
+  otherStem: 8,
 }
 
 const LINKING_END = /(?<!^[こそあど]ん|^〜?)な$|[^ん〜]だ$/
 const CLASS_END = /(?<=[^ぁ-ゖ]|..)(?:を?する|(?<![もこ])[にのと])$/
+const INFLECTING_END =
+  /〜|(?<=[^ぁ-ゖ〜]|[^〜]{3})(?:する|[ぁ-ゖ])$|(?<=[^ぁ-ゖ〜].{1,2})[いるうくす]$/g
 const POLITE_START = /^[おご](?=[^ぁ-ゖ])/
 
 function position(index: number, later: number): number {
@@ -44,6 +50,18 @@ function senseCost(sense: LexiconSense, index: number): number {
     (sense.part_of_speech === "classifier" ? COST.classifier : 0) +
     sense.registers.reduce((sum, register) => sum + COST.register[register], 0)
   )
+}
+
+/**
+ * Trades the word's frequency for that of this meaning: how often the examples that use the word
+ * are translated with the gloss. trời is commoner than thời tiết, but seldom as 天気.
+ */
+function usageCost({ translations }: Word, { text }: Gloss): number {
+  if (translations.length === 0) return 0
+  const stem = text.replace(INFLECTING_END, "")
+  let uses = 0
+  for (const translation of translations) if (translation.includes(stem)) uses++
+  return rarityOfUses(uses) - rarityOfUses(translations.length)
 }
 
 /** How many kana a learner may leave off each end of a gloss, and at what cost. */
@@ -65,10 +83,13 @@ function trimsOf({ text }: Gloss, sense: LexiconSense): Trim[] {
 
 export function glossKeysOf(word: Word): GlossKey[] {
   const keys: GlossKey[] = []
-  word.entry.senses.forEach((sense, senseIndex) => {
+  const { senses, origin } = word.entry
+  senses.forEach((sense, senseIndex) => {
     sense.glosses.forEach((gloss, glossIndex) => {
       const cost =
         senseCost(sense, senseIndex) +
+        usageCost(word, gloss) +
+        (origin && origin.length > 1 && gloss.text.startsWith(origin) ? COST.sameOrigin : 0) +
         position(glossIndex, COST.laterGloss) +
         (gloss.qualifier ? COST.qualified : 0) +
         (gloss.text.includes("〜") ? COST.gap : 0)

@@ -4,7 +4,7 @@ import type { Candidate } from "./cover"
 
 /**
  * The ranking, cheapest first. A hit costs its tier, plus its word's rarity (0 to 60), plus a little
- * for each way in which it falls short. Tiers 100 apart therefore never mix, and closer ones mix so
+ * for each way in which it falls short. Distant tiers therefore never mix, and close ones mix so
  * that a common word of the lower tier passes a rare word of the higher.
  */
 export const TIER = {
@@ -13,20 +13,23 @@ export const TIER = {
   /** Marks or spaces left out, and whole Japanese glosses. */
   folded: 200,
   keystrokes: 215,
-  classifier: 230,
-  romaji: 260,
-  sound: 260,
+  sound: 220,
+  romaji: 235,
+  classifier: 265,
+  /** The sound of katakana that is a Japanese word as it stands. */
+  soundOfLoanword: 280,
   origin: 280,
   inflected: 280,
   prefix: 320,
   laterSyllable: 345,
-  inside: 420,
-  wrongMarks: 500,
-  soundAlike: 510,
-  plainPhrase: 560,
-  slip: 600,
+  soundAlike: 350,
+  partOfGloss: 420,
+  wrongMarks: 480,
+  slip: 540,
+  otherClassifier: 560,
+  plainPhrase: 590,
   /** The start of a reading, and Vietnamese written in romaji by ear. */
-  remote: 640,
+  remote: 600,
   sentence: 800,
 }
 

@@ -2,19 +2,27 @@ import type { Match } from "@/core/dictionary/schema"
 import { type Groups, groupBy, NONE, PrefixTable, SubstringTable } from "@/core/dictionary/tables"
 import type { Word } from "@/core/dictionary/word"
 import { deinflect, stateForms } from "@/core/japanese/deinflect"
-import { createRespellingTest, hasKanji, isHiragana, looseReading } from "@/core/japanese/kana"
+import {
+  createRespellingTest,
+  hasKanji,
+  hasKatakana,
+  isHiragana,
+  looseReading,
+} from "@/core/japanese/kana"
 import { type Candidate, cheapestCover, type Piece } from "./cover"
 import { type GlossKey, glossKeysOf } from "./gloss-keys"
 import { type Hits, TIER } from "./hits"
 
 /** What each shortfall adds to a hit's cost. Ten is one level of rarity. */
 const COST = {
-  otherScript: 8,
-  /** The gloss is also the word's origin, as 注意 is for chú ý. */
-  sameOrigin: -8,
+  otherSpelling: 3,
+  /** Katakana that is a gloss as it stands does not mean its homophones: カエル is not 帰る. */
+  homophone: 35,
+  hiraganaForKatakana: 8,
+
   looseReading: 25,
   eachEnding: 2,
-  inflectedRomaji: 40,
+  inflectedRomaji: 120,
   /** 疲れる for the gloss 疲れた. */
   state: 20,
   skippedKana: 65,
@@ -25,6 +33,12 @@ const COST = {
   partOfOrigin: 40,
 }
 const LONGEST_WORD = 12
+
+function scriptCost(written: string, typed: string, isLoanword: boolean): number {
+  if (written === typed) return 0
+  if (isLoanword) return COST.homophone
+  return hasKatakana(written) ? COST.hiraganaForKatakana : COST.otherSpelling
+}
 
 /** かった may be 勝つ, whose last kana is written out, but not カツ. */
 function conjugating(glosses: readonly GlossKey[], form: string): GlossKey[] {
@@ -51,12 +65,17 @@ export class JapaneseIndex {
     )
   }
 
+  isLoanword(key: string, text: string): boolean {
+    return hasKatakana(text) && this.get(key).some(({ written }) => written === text)
+  }
+
   findWhole(hits: Hits, key: string, text: string): boolean {
     const glosses = this.get(key)
+    const isLoanword = this.isLoanword(key, text)
     for (const { word, written, senseIndex, cost } of glosses) {
-      const script = written === text ? 0 : COST.otherScript
-      const origin = word.entry.origin === key ? COST.sameOrigin : 0
-      hits.add(word, "meaning", TIER.folded + cost + script + origin, senseIndex)
+      const script = scriptCost(written, text, isLoanword)
+
+      hits.add(word, "meaning", TIER.folded + cost + script, senseIndex)
     }
     return glosses.length > 0
   }
@@ -84,16 +103,21 @@ export class JapaneseIndex {
     hits.addAll(this.readings.extending(looseReading(kana)), match, TIER.slip)
   }
 
-  findRomaji(hits: Hits, kana: string): boolean {
-    const fits = this.findReading(hits, kana, "romaji", TIER.romaji)
+  findRomaji(hits: Hits, kana: string, tier: number): boolean {
+    const fits = this.findReading(hits, kana, "romaji", tier)
     const inflected = this.inflections(kana, (form) => this.readings.get(looseReading(form)))
-    return hits.addAll(inflected, "romaji", TIER.inflected + COST.inflectedRomaji) || fits
+    return hits.addAll(inflected, "romaji", tier + COST.inflectedRomaji) || fits
   }
 
   findInflected(hits: Hits, key: string): boolean {
-    const states = stateForms(key).flatMap((form) => conjugating(this.get(form), form))
+    const inflected = this.inflections(key)
+    const plainForms =
+      inflected.length > 0 ? [] : deinflect(key).filter(({ conjugates }) => conjugates)
+    const states = [key, ...plainForms.map(({ text }) => text)]
+      .flatMap(stateForms)
+      .flatMap((form) => conjugating(this.get(form), form))
     const fits = hits.addAll(states, "inflected", TIER.folded + COST.state)
-    return hits.addAll(this.inflections(key), "inflected", TIER.inflected) || fits
+    return hits.addAll(inflected, "inflected", TIER.inflected) || fits
   }
 
   /** Spellings with more or fewer kanji than the entry lists: たべ物, 申込み. */
@@ -104,14 +128,14 @@ export class JapaneseIndex {
     const glosses = [kanji, ...this.parts.holding(kanji)]
       .filter((other) => Math.abs(other.length - key.length) <= 2)
       .flatMap((other) => this.get(other).filter(({ reading }) => isRespelling(other, reading)))
-    return hits.addAll(glosses, "meaning", TIER.folded + COST.otherScript)
+    return hits.addAll(glosses, "meaning", TIER.folded + COST.otherSpelling)
   }
 
   findParts(hits: Hits, key: string): void {
     const inside = COST.notAtStart + (hasKanji(key) ? 0 : COST.kanaInside)
     for (const longer of this.parts.holding(key)) {
       const extra = Math.min(longer.length - key.length, 5) * COST.eachExtraCharacter
-      const cost = TIER.inside + extra + (longer.startsWith(key) ? 0 : inside)
+      const cost = TIER.partOfGloss + extra + (longer.startsWith(key) ? 0 : inside)
       hits.addAll(this.get(longer), "meaning_part", cost)
       for (const word of this.origins.get(longer) ?? NONE)
         hits.add(word, "kanji", cost + COST.partOfOrigin)

@@ -4,7 +4,7 @@ import { toRomaji } from "wanakana"
 import { MAX_QUERY_LENGTH, type SearchReply, type Segment } from "@/core/dictionary/schema"
 import { type Span, toSegment } from "@/core/dictionary/splitter"
 import type { Spelling, Word } from "@/core/dictionary/word"
-import { foldJapanese, hasJapanese, isHiragana } from "@/core/japanese/kana"
+import { foldJapanese, hasJapanese, hasKatakana, isHiragana } from "@/core/japanese/kana"
 import { readRomaji } from "@/core/japanese/romaji"
 import { decodeKeystrokes } from "@/core/vietnamese/keystrokes"
 import { toLetters } from "@/core/vietnamese/letters"
@@ -19,9 +19,10 @@ const INPUT_METHODS = ["telex", "vni"] as const
 /** Words up to this level, side by side, are likelier a phrase than a slip for some other word. */
 const PLAIN_PHRASE_LEVEL = 2
 const LATIN = /[A-Za-zÀ-ỹ]/
+const NO_NAME_OR_NUMBER = /^(?!\p{Lu}\p{Ll})[A-Za-zÀ-ỹ]/u
 const ONLY_ASCII = /^[ -~]+$/
 const SEPARATOR = /[^A-Za-zÀ-ỹ\d]/
-const KATAKANA = /[ァ-ヺ]/
+
 /** What a Japanese keyboard makes of typed Vietnamese: khong comes out as kほんg. */
 const HALF_CONVERTED = /^[b-df-hj-np-tv-zぁ-ゖ ]+$/
 
@@ -34,15 +35,17 @@ export function createSearch(
   const vietnamese = new VietnameseIndex(spellings)
   const japanese = new JapaneseIndex(words)
   const sounds = new SoundIndex(spellings)
+  const beginsWord = (text: string): boolean => vietnamese.beginsWord(text)
 
-  function findRomaji(text: string): boolean {
+  function findRomaji(text: string): void {
     const romaji = readRomaji(text)
-    if (!romaji) return false
+    if (!romaji) return
     const { kana, unfinished } = romaji
-    const fits = !unfinished && japanese.findRomaji(hits, kana)
+    // Romaji for one word is seldom spaced, whereas "ha n" is on its way to Hà Nội.
+    if (!unfinished) japanese.findRomaji(hits, kana, text.includes(" ") ? TIER.remote : TIER.romaji)
     if (!unfinished && hits.size === 0) sounds.find(hits, kana, TIER.remote)
-    if (hits.size < FEW_HITS && kana.length > 2) japanese.findReadingStarts(hits, kana, "romaji")
-    return fits
+    if (hits.size < FEW_HITS && kana.length > 2 && !text.includes(" "))
+      japanese.findReadingStarts(hits, kana, "romaji")
   }
 
   /** Splits whichever reading of the query leaves the fewest syllables unknown. */
@@ -52,7 +55,7 @@ export function createSearch(
       .map((text) => {
         const spans = split(text)
         const unknown = spans.filter(
-          ({ word, start, end }) => !word && LATIN.test(text.slice(start, end)),
+          ({ word, start, end }) => !word && NO_NAME_OR_NUMBER.test(text.slice(start, end)),
         )
         return { text, spans, unknown: unknown.length }
       })
@@ -62,7 +65,9 @@ export function createSearch(
     const known = best.spans.filter((span): span is Required<Span> => span.word !== undefined)
     const isPlain =
       best.unknown === 0 && known.every(({ word }) => word.entry.level <= PLAIN_PHRASE_LEVEL)
-    const isSentence = known.length > 1 || (hits.size === 0 && known.length > 0)
+    // One known word beside an unknown one is more likely a slip or an unfinished word.
+    const fewestWords = hits.size === 0 || best.unknown === 0 ? 1 : 2
+    const isSentence = best.spans.length > 1 && known.length >= fewestWords
     hits.addInOrder(known, isPlain ? TIER.plainPhrase : TIER.sentence)
     return isSentence ? best.spans.map((span) => toSegment(best.text, span)) : undefined
   }
@@ -74,7 +79,7 @@ export function createSearch(
     const isWord = vietnamese.findWhole(hits, typed, text)
     let fits = isWord
     for (const method of INPUT_METHODS) {
-      for (const decoded of decodeKeystrokes(text.toLowerCase(), method)) {
+      for (const decoded of decodeKeystrokes(text.toLowerCase(), method, beginsWord)) {
         fits = vietnamese.findDecoded(hits, toLetters(decoded), method) || fits
         if (isMostlyKeystrokes(text, decoded)) readings.push(decoded)
       }
@@ -83,10 +88,10 @@ export function createSearch(
     vietnamese.findInside(hits, typed)
     if (!isWord || text.includes(" ")) vietnamese.findAfterClassifier(hits, typed)
     if (ONLY_ASCII.test(text)) fits = japanese.findWhole(hits, foldJapanese(text), text) || fits
-    const isRomaji = findRomaji(text)
-    vietnamese.findSoundAlikes(hits, typed)
+    findRomaji(text)
+    vietnamese.findSoundAlikes(hits, typed, fits)
     if (fits) return undefined
-    if (!isRomaji || hits.size < FEW_HITS) vietnamese.findSlips(hits, typed)
+    vietnamese.findSlips(hits, typed)
     if (hits.size === 0 && !SEPARATOR.test(text)) readings.push(vietnamese.withSpaces(typed, text))
     return findSentence(readings)
   }
@@ -99,8 +104,10 @@ export function createSearch(
     fits ||= isKana
       ? japanese.findReading(hits, key, "meaning", TIER.inflected)
       : japanese.findRespelled(hits, key)
-    if (isKana && KATAKANA.test(text)) sounds.find(hits, key, TIER.sound, fits ? 1 : undefined)
-    else if (isKana && !fits) sounds.find(hits, key, TIER.inside)
+    if (isKana && hasKatakana(text)) {
+      const tier = japanese.isLoanword(key, text) ? TIER.soundOfLoanword : TIER.sound
+      sounds.find(hits, text, tier, fits)
+    } else if (isKana && !fits) sounds.find(hits, text, TIER.wrongMarks)
     japanese.findParts(hits, key)
     if (isKana && (key.length === 1 || hits.size === 0))
       japanese.findReadingStarts(hits, key, "meaning_part")

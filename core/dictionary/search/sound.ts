@@ -1,11 +1,14 @@
 import type { Spelling } from "@/core/dictionary/word"
+import { foldJapanese } from "@/core/japanese/kana"
 import { createEarFinder } from "@/core/vietnamese/by-ear"
+import { syllablesOf } from "@/core/vietnamese/spelling"
 import { type Candidate, cheapestCover, type Piece } from "./cover"
 import type { Hits } from "./hits"
 
 /** Each unusual hearing of a sound costs more than a level of rarity. */
 const ODDNESS_COST = 14
 const MOST_ODDNESS = 5
+const SYLLABLE_END = /[・ ]|ー(?![ンムイウオッ])/
 /** Phrases that a learner picks up by ear are short, and made of basic words. */
 const PHRASE = { longest: 40, level: 2, oddness: 1 }
 
@@ -17,8 +20,16 @@ export class SoundIndex {
     this.byEar = createEarFinder(spellings, ({ text }) => text)
   }
 
-  find(hits: Hits, hiragana: string, tier: number, mostOddness: number = MOST_ODDNESS): void {
-    hits.addAll(this.candidates(hiragana, mostOddness), "sound", tier)
+  /** Kana that is Japanese as well is only taken for words that sound very like it. */
+  find(hits: Hits, kana: string, tier: number, isJapanese = false): void {
+    const beats = kana.split(SYLLABLE_END).filter(Boolean).length
+    for (const { word, cost } of this.candidates(
+      foldJapanese(kana),
+      isJapanese ? 1 : MOST_ODDNESS,
+    )) {
+      const isTooShort = beats > 1 && syllablesOf(word.entry.vi).length < beats
+      hits.add(word, "sound", tier + cost + (isTooShort ? 3 * ODDNESS_COST : 0))
+    }
   }
 
   wordsIn(hiragana: string): Piece[] {

@@ -39,7 +39,8 @@ const COST = {
   wrongMark: 25,
   wrongSpace: 25,
   wrongY: 5,
-  otherClassifier: 120,
+  /** The longer the word, the less likely it is one slip from the text by chance. */
+  eachLetterAroundSlip: -3,
   keystrokePrefix: 40,
 }
 /** A given letter is far more often left out or swapped than hit by mistake. */
@@ -52,11 +53,30 @@ const SLIP_COST: Record<Slip, number> = {
 }
 const SHORTEST_SLIP = 3
 const EVERYDAY_LEVEL = 3
+const GENERAL_CLASSIFIER_SHARE = 0.02
 
 /** A headword from its second or a later syllable on. */
 interface Tail {
   spelling: Spelling
   offset: number
+}
+
+interface Classifier {
+  text: string
+  letters: Letters
+  /** Counts so many nouns that a learner may put it before any. */
+  isGeneral: boolean
+}
+
+function classifiersOf(spellings: readonly Spelling[]): Classifier[] {
+  const named = spellings.flatMap(({ word }) =>
+    word.entry.senses.flatMap((sense) => sense.classifiers),
+  )
+  return Array.from(groupBy(named, String), ([text, uses]) => ({
+    text,
+    letters: toLetters(text),
+    isGeneral: uses.length >= named.length * GENERAL_CLASSIFIER_SHARE,
+  }))
 }
 
 function shortfall(unlike: number, typedMarks: boolean): number {
@@ -89,30 +109,27 @@ export class VietnameseIndex {
   private readonly tails: PrefixTable<Tail>
   private readonly soundAlikes: Groups<Spelling>
   private readonly slips: SlipTable
-  private readonly classifiers: Groups<{ text: string; letters: Letters }>
+  private readonly classifiers: Groups<Classifier>
 
   constructor(spellings: readonly Spelling[]) {
     const byKey = groupBy(spellings, ({ key }) => key)
     const tails: Groups<Tail> = new Map()
-    const classifiers = new Set<string>()
     for (const spelling of spellings) {
       for (let offset = 1; offset < spelling.key.length; offset++) {
         if (isBoundary(spelling, offset))
           addTo(tails, spelling.key.slice(offset), { spelling, offset })
-      }
-      for (const sense of spelling.word.entry.senses) {
-        if (sense.part_of_speech === "classifier") classifiers.add(spelling.text)
-        for (const classifier of sense.classifiers) classifiers.add(classifier)
       }
     }
     this.spellings = new PrefixTable(byKey)
     this.tails = new PrefixTable(tails)
     this.soundAlikes = groupBy(spellings, ({ key }) => mergeSoundAlikes(key))
     this.slips = new SlipTable(byKey.keys())
-    this.classifiers = groupBy(
-      Array.from(classifiers, (text) => ({ text, letters: toLetters(text) })),
-      ({ letters }) => letters.key.charAt(0),
-    )
+    this.classifiers = groupBy(classifiersOf(spellings), ({ letters }) => letters.key.charAt(0))
+  }
+
+  /** Whether some headword starts with these letters, marks aside. */
+  beginsWord(text: string): boolean {
+    return this.spellings.hasPrefix(toLetters(text).key)
   }
 
   findWhole(hits: Hits, typed: Letters, text: string): boolean {
@@ -183,7 +200,7 @@ export class VietnameseIndex {
   }
 
   findAfterClassifier(hits: Hits, typed: Letters): void {
-    for (const { text, letters } of this.classifiers.get(typed.key.charAt(0)) ?? NONE) {
+    for (const { text, letters, isGeneral } of this.classifiers.get(typed.key.charAt(0)) ?? NONE) {
       const cut = letters.key.length
       if (!typed.key.startsWith(letters.key)) continue
       if (differences(sliceLetters(typed, 0, cut), letters) & WRONG) continue
@@ -192,12 +209,12 @@ export class VietnameseIndex {
         const unlike = differences(rest, noun)
         if (unlike & WRONG) continue
         const { senses } = noun.word.entry
-        const cost = TIER.classifier + shortfall(unlike, hasMarks(typed))
+        const cost = shortfall(unlike, hasMarks(typed))
         const counted = senses.findIndex((sense) => sense.classifiers.includes(text))
         const anyNoun = senses.findIndex((sense) => sense.part_of_speech === "noun")
-        if (counted >= 0) hits.add(noun.word, "classifier", cost, counted)
-        else if (anyNoun >= 0 && isBoundary(typed, cut)) {
-          hits.add(noun.word, "classifier", cost + COST.otherClassifier, anyNoun)
+        if (counted >= 0) hits.add(noun.word, "classifier", TIER.classifier + cost, counted)
+        else if (anyNoun >= 0 && isGeneral && isBoundary(typed, cut)) {
+          hits.add(noun.word, "classifier", TIER.otherClassifier + cost, anyNoun)
         }
       }
     }
@@ -222,21 +239,25 @@ export class VietnameseIndex {
       .join(" ")
   }
 
-  findSoundAlikes(hits: Hits, typed: Letters): void {
+  /** Where the text is no word itself, a first-level word shows among the first three: sin for xin. */
+  findSoundAlikes(hits: Hits, typed: Letters, isWord: boolean): void {
     for (const spelling of this.soundAlikes.get(mergeSoundAlikes(typed.key)) ?? NONE) {
       if (spelling.key === typed.key) continue
       const unlike = looseDifferences(typed, spelling)
       const tier = unlike & WRONG ? TIER.slip : TIER.soundAlike
       hits.add(spelling.word, "typo", tier + shortfall(unlike, hasMarks(typed)))
+      if (!isWord && !(unlike & WRONG) && spelling.word.entry.level === 1)
+        hits.lift(spelling.word, 3)
     }
   }
 
   findSlips(hits: Hits, typed: Letters): void {
     if (typed.key.length < SHORTEST_SLIP) return
+    const tier = TIER.slip + Math.min(typed.key.length - 5, 10) * COST.eachLetterAroundSlip
     for (const [key, slip] of this.slips.near(typed.key)) {
       for (const spelling of this.spellings.get(key)) {
         const cost = SLIP_COST[slip] + shortfall(looseDifferences(typed, spelling), hasMarks(typed))
-        hits.add(spelling.word, "typo", TIER.slip + cost)
+        hits.add(spelling.word, "typo", tier + cost)
       }
     }
   }
