@@ -1,0 +1,199 @@
+import { randomUUID } from "expo-crypto"
+
+import type { ReplyOf } from "@/core/contract/routes"
+import type { MaterialPage, Signal, SignalBody } from "@/core/contract/socket"
+import { SECOND } from "@/core/time/local-time"
+import { isUnanswered, reasonOf } from "@/lib/api/failure"
+import { realtime } from "@/lib/api/realtime"
+import { openPeerLink, type PeerLink } from "./peer-link"
+
+export interface Switches {
+  camera: boolean
+  microphone: boolean
+}
+
+export interface CallView {
+  phase: "waiting" | "connecting" | "connected" | "reconnecting" | "lost" | "replaced"
+  remote: MediaStream | null
+  peer: Switches
+  page: MaterialPage
+}
+
+interface CallOptions {
+  room_id: string
+  pass: ReplyOf<"roomToken">
+  /** The teacher makes every offer, so that two never cross. */
+  offers: boolean
+  stream: MediaStream
+  switches(): Switches
+  show(view: Partial<CallView>): void
+}
+
+export interface Call {
+  /** Tells the other person whether the camera and microphone are on. */
+  announce(): void
+  sendVideo(track: MediaStreamTrack): void
+  hangUp(): void
+}
+
+interface Peer {
+  id: string
+  link: PeerLink
+  /** Whether their socket is in the room, and whether their end of the link is up. */
+  present: boolean
+  linked: boolean
+  offeredAt: number
+}
+
+const TICK = 2 * SECOND
+const RESTART_AFTER = 7 * SECOND
+const GIVE_UP_AFTER = 60 * SECOND
+
+/**
+ * One person's stay in a room. Any signal may be lost or overtaken, so while the link is down each
+ * side repeats its status and the offering side starts a new round every few seconds. The link and
+ * the socket fail apart: video goes on while the server is away.
+ */
+export function startCall({ room_id, pass, offers, stream, switches, show }: CallOptions): Call {
+  const call_id = randomUUID()
+  const retired = new Set<string>()
+  let peer: Peer | null = null
+  let seat: "never" | "held" | "dropped" = "never"
+  let entering = false
+  let everConnected = false
+  let troubleSince: number | null = null
+  let ended = false
+
+  function phase(): CallView["phase"] {
+    if (peer?.link.isUp()) return "connected"
+    if (seat === "held" && !peer?.present) return "waiting"
+    return everConnected || seat === "dropped" ? "reconnecting" : "connecting"
+  }
+
+  function report(): void {
+    if (ended) return
+    const now = phase()
+    everConnected ||= now === "connected"
+    troubleSince = now === "connected" || now === "waiting" ? null : (troubleSince ?? Date.now())
+    show({ phase: now, remote: peer?.link.remote ?? null })
+  }
+
+  function send(body: SignalBody, to = peer?.id ?? null): void {
+    if (seat !== "held" || ended) return
+    realtime.send("room_signal", { room_id, from: call_id, to, body }).catch(() => {})
+  }
+
+  function announce(): void {
+    const { camera, microphone } = switches()
+    send({ type: "status", camera, microphone, linked: peer?.link.isUp() ?? false })
+  }
+
+  function offerIfDue(): void {
+    if (!offers || !peer?.present || seat !== "held") return
+    if ((peer.link.isUp() && peer.linked) || Date.now() - peer.offeredAt < RESTART_AFTER) return
+    peer.offeredAt = Date.now()
+    peer.link.offer()
+  }
+
+  function dropPeer(): void {
+    if (peer) retired.add(peer.id)
+    peer?.link.close()
+    peer = null
+  }
+
+  function meet(id: string): Peer {
+    dropPeer()
+    const link = openPeerLink({
+      iceServers: pass.ice_servers,
+      stream,
+      send: (body) => send(body, id),
+      onChange() {
+        announce()
+        report()
+      },
+    })
+    return { id, link, present: true, linked: false, offeredAt: 0 }
+  }
+
+  function hear({ from, to, body, ...signal }: Signal): void {
+    if (signal.room_id !== room_id || retired.has(from) || (to !== null && to !== call_id)) return
+    const known = peer?.id === from ? peer : null
+    peer = known ?? meet(from)
+    peer.present = true
+    if (body.type === "status") {
+      peer.linked = body.linked
+      show({ peer: { camera: body.camera, microphone: body.microphone } })
+    } else {
+      peer.link.receive(body)
+    }
+    if (!known || to === null || body.type === "offer") announce()
+    offerIfDue()
+    report()
+  }
+
+  async function enter(): Promise<void> {
+    if (entering) return
+    entering = true
+    try {
+      const page = await realtime.send("room_enter", {
+        token: pass.token,
+        call_id,
+        resume: seat !== "never",
+      })
+      seat = "held"
+      show({ page })
+      announce()
+    } catch (error) {
+      if (!isUnanswered(error)) end(reasonOf(error) === "replaced" ? "replaced" : "lost")
+    }
+    entering = false
+    report()
+  }
+
+  function end(last?: "lost" | "replaced"): void {
+    if (ended) return
+    ended = true
+    clearInterval(timer)
+    for (const stop of stops) stop()
+    dropPeer()
+    if (last) show({ phase: last, remote: null })
+  }
+
+  const timer = setInterval(() => {
+    if (troubleSince !== null && Date.now() - troubleSince >= GIVE_UP_AFTER) return end("lost")
+    if (seat !== "held") enter()
+    else if (phase() !== "connected") announce()
+    offerIfDue()
+  }, TICK)
+
+  const stops = [
+    realtime.on("room_signal", hear),
+    realtime.on("room_page", (page) => page.room_id === room_id && show({ page })),
+    realtime.on(
+      "room_replaced",
+      (by) => by.room_id === room_id && by.call_id !== call_id && end("replaced"),
+    ),
+    realtime.on("room_peer_left", (left) => {
+      if (peer?.id !== left.call_id) return
+      peer.present = false
+      if (left.hung_up) dropPeer()
+      report()
+    }),
+    realtime.on("connect", enter),
+    realtime.on("disconnect", () => {
+      if (seat === "held") seat = "dropped"
+      report()
+    }),
+  ]
+
+  report()
+  enter()
+  return {
+    announce,
+    sendVideo: (track) => peer?.link.sendVideo(track),
+    hangUp() {
+      end()
+      realtime.send("room_leave", { room_id, call_id }).catch(() => {})
+    },
+  }
+}

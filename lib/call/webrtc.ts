@@ -1,0 +1,34 @@
+import { requestRecordingPermissionsAsync } from "expo-audio"
+import { Camera } from "expo-camera"
+import InCallManager from "react-native-incall-manager"
+import { mediaDevices, RTCPeerConnection as NativeConnection } from "react-native-webrtc"
+
+/** What a call needs of the platform, in the browser's types, which react-native-webrtc follows. */
+export interface WebRtc {
+  capture(constraints: MediaStreamConstraints): Promise<MediaStream>
+  connect(configuration: RTCConfiguration): RTCPeerConnection
+  /** Null where the system chooses the output. `start` returns what ends the call's audio mode. */
+  audioRoute: { start(): () => void; setLoudspeaker(on: boolean): void } | null
+  /** Reports the microphone's level from 0 to 1, and returns what stops it. Null where it cannot. */
+  meter: ((stream: MediaStream, report: (level: number) => void) => () => void) | null
+}
+
+export const webRtc: WebRtc = {
+  async capture(constraints) {
+    const audio = constraints.audio && (await requestRecordingPermissionsAsync()).granted
+    const video =
+      constraints.video &&
+      (await Camera.requestCameraPermissionsAsync()).granted &&
+      constraints.video
+    return mediaDevices.getUserMedia({ audio, video } as never) as Promise<never>
+  },
+  connect: (configuration) => new NativeConnection(configuration as never) as never,
+  audioRoute: {
+    start() {
+      InCallManager.start({ media: "video" })
+      return () => InCallManager.stop()
+    },
+    setLoudspeaker: (on) => InCallManager.setForceSpeakerphoneOn(on),
+  },
+  meter: null,
+}

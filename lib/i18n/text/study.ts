@@ -1,0 +1,65 @@
+import type { Pairs } from "./pairs"
+
+export const MATERIAL_TEXT = {
+  title: ["教材", "Materials"],
+  grammar: ["文法", "Grammar"],
+  conversation: ["日常会話", "Conversation"],
+  business: ["ビジネス", "Business"],
+  kids: ["キッズ", "Kids"],
+  test_prep: ["検定対策", "Test prep"],
+  none: ["教材がありません", "No courses here"],
+  noneHint: ["ほかのカテゴリーをご覧ください。", "Try another category."],
+  tapHint: [
+    "紫色のベトナム語をタップすると、辞書が開きます。",
+    "Tap any purple Vietnamese word to look it up.",
+  ],
+  showAnswers: ["答えを見る", "Show the answers"],
+  markDone: ["完了にする", "Mark done"],
+  done: ["完了", "Done"],
+  previous: ["前のユニット", "Previous unit"],
+  next: ["次のユニット", "Next unit"],
+  modelWritten: [
+    "教材はAIモデルが作成したもので、ネイティブによる確認はまだ行われていません。",
+    "These units are model-written and not yet checked by a native speaker.",
+  ],
+} satisfies Pairs
+
+export const DECK_TEXT = {
+  title: ["単語帳", "Vocabulary"],
+  none: ["まだ単語がありません", "No words yet"],
+  noneHint: [
+    "辞書や教材の「単語帳に追加」から追加できます。",
+    "Use “Add to a deck” in the dictionary or in a unit.",
+  ],
+  openDictionary: ["辞書を開く", "Open the dictionary"],
+  size: ["{{n}}語", "Cards: {{n}}"],
+  dueCount: ["復習 {{n}}", "{{n}} due"],
+  addTo: ["単語帳に追加", "Add to a deck"],
+  newDeck: ["新しい単語帳の名前", "Name of a new deck"],
+  makeAndAdd: ["作成して追加", "Create and add"],
+  added: ["「{{name}}」に追加しました", "Added to “{{name}}”"],
+  alreadyIn: ["すでに「{{name}}」に入っています", "Already in “{{name}}”"],
+  name: ["単語帳の名前", "Deck name"],
+  rename: ["名前を変更", "Rename"],
+  delete: ["単語帳を削除", "Delete deck"],
+  deleteHint: [
+    "カードと学習記録も削除されます。元には戻せません。",
+    "Its cards and their progress go too. This cannot be undone.",
+  ],
+  removeCard: ["「{{word}}」を外す", "Remove “{{word}}”"],
+  removeHint: ["このカードの学習記録も削除されます。", "This card's progress goes too."],
+  placement: ["ボックス{{box}}・次回 {{day}}", "Box {{box}}, due {{day}}"],
+  study: ["復習する（{{n}}語）", "Study ({{n}} due)"],
+  nothingDue: ["今日の復習はありません", "Nothing is due today"],
+  reveal: [
+    "タップで意味を表示\n右スワイプで「覚えた」、左で「もう一度」",
+    "Tap to see the meaning\nSwipe right for Know, left for Again",
+  ],
+  know: ["覚えた", "Know"],
+  again: ["もう一度", "Again"],
+  left: ["残り{{n}}枚", "{{n}} left"],
+  finished: ["今日の復習は完了", "Round complete"],
+  studied: ["復習した単語", "Cards studied"],
+  firstTry: ["一度で正解", "Known at once"],
+  backToDeck: ["単語帳に戻る", "Back to the deck"],
+} satisfies Pairs

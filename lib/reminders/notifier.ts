@@ -1,0 +1,39 @@
+import {
+  cancelAllScheduledNotificationsAsync,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationHandler,
+} from "expo-notifications"
+
+export interface Reminder {
+  /** By the device's clock. */
+  at: number
+  title: string
+  body: string
+}
+
+setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+})
+
+export async function askToNotify(): Promise<boolean> {
+  return (await requestPermissionsAsync()).granted
+}
+
+export async function replaceReminders(reminders: Reminder[]): Promise<void> {
+  await cancelAllScheduledNotificationsAsync()
+  if (!(await getPermissionsAsync()).granted) return
+  for (const { at, title, body } of reminders) {
+    await scheduleNotificationAsync({
+      content: { title, body },
+      trigger: { type: SchedulableTriggerInputTypes.DATE, date: at },
+    })
+  }
+}
