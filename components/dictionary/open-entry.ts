@@ -1,0 +1,5 @@
+import { router } from "expo-router"
+
+export function openEntry(id: string): void {
+  router.push(`/dictionary/${id}`)
+}
