@@ -10,6 +10,13 @@ interface Options {
   keepPrevious?: boolean
 }
 
+export function apiQuery<Name extends RouteName>(
+  name: Name,
+  request: RequestOf<Name>,
+): { queryKey: unknown[]; queryFn(): Promise<unknown> } {
+  return { queryKey: [name, request], queryFn: () => read(name, request) }
+}
+
 /** Reads a route. A reply kept on the device shows at once, and stays if the server is away. */
 export function useApi<Name extends RouteName>(
   name: Name,
@@ -17,8 +24,7 @@ export function useApi<Name extends RouteName>(
   { enabled, keepPrevious }: Options = {},
 ): UseQueryResult<ReplyOf<Name>> {
   return useQuery<unknown>({
-    queryKey: [name, request],
-    queryFn: () => read(name, request),
+    ...apiQuery(name, request),
     initialData: () => cachedReply(name, request),
     initialDataUpdatedAt: 0,
     placeholderData: keepPrevious ? keepPreviousData : undefined,

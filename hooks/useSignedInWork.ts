@@ -13,6 +13,7 @@ import { closeLookup } from "@/stores/lookup"
 import { usePreferences } from "@/stores/preferences"
 import { adoptProfile } from "@/stores/session"
 import { useApi } from "./useApi"
+import { useOfflineCopies } from "./useOfflineCopies"
 import { useOnline } from "./useOnline"
 import { useProfile } from "./useProfile"
 import { useUpcomingLessons } from "./useUpcomingLessons"
@@ -70,4 +71,5 @@ export function useSignedInWork(): void {
   useLiveConnection()
   useFreshProfile()
   useReminders()
+  useOfflineCopies()
 }
