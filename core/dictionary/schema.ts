@@ -73,7 +73,7 @@ const lexiconSenseSchema = z.object({
 export type LexiconSense = z.infer<typeof lexiconSenseSchema>
 
 /** An entry as its file holds it, with nothing derived. Links are headwords. */
-export const lexiconEntrySchema = z.object({
+const lexiconEntrySchema = z.object({
   id: z.string(),
   vi: z.string(),
   level: z.literal(LEVELS),

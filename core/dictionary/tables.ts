@@ -87,7 +87,7 @@ export class SubstringTable {
 export type Slip = "dropped" | "swapped" | "doubled" | "added" | "changed"
 
 /** The one slip that turns the key into the typed text, if one is enough. */
-export function slipBetween(typed: string, key: string): Slip | undefined {
+function slipBetween(typed: string, key: string): Slip | undefined {
   let start = 0
   while (start < typed.length && typed[start] === key[start]) start++
   let typedEnd = typed.length

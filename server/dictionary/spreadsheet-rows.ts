@@ -73,7 +73,8 @@ function listOf(cell: string): string[] {
 
 /** A cell formatted as a number is saved as 2.00, or 2,00. */
 function wholeNumber(cell: string): string {
-  return tidy(cell).replace(/[.,]0+$/, "")
+  const text = tidy(cell)
+  return String(Number(text.replace(",", ".")) || text)
 }
 
 function parseSense(cells: Record<Column, string>): LexiconSense {

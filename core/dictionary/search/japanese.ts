@@ -33,6 +33,8 @@ const COST = {
   partOfOrigin: 40,
 }
 const LONGEST_WORD = 12
+/** Every stretch of a sentence is deinflected, so the time is bounded by reading only its start. */
+const LONGEST_SENTENCE = 60
 
 function scriptCost(written: string, typed: string, isLoanword: boolean): number {
   if (written === typed) return 0
@@ -148,7 +150,7 @@ export class JapaneseIndex {
    */
   wordsIn(key: string, isKatakana: boolean): Piece[] {
     return cheapestCover(
-      key.length,
+      Math.min(key.length, LONGEST_SENTENCE),
       (start, end) => {
         const piece = key.slice(start, end)
         if (piece.length < 2 && !hasKanji(piece)) return []
