@@ -124,13 +124,10 @@ export class JapaneseIndex {
 
   /** Spellings with more or fewer kanji than the entry lists: たべ物, 申込み. */
   findRespelled(hits: Hits, key: string): boolean {
-    const kanji = [...key].find(hasKanji)
-    if (!kanji || key.length > LONGEST_WORD) return false
-    const isRespelling = createRespellingTest(key)
-    const glosses = [kanji, ...this.parts.holding(kanji)]
-      .filter((other) => Math.abs(other.length - key.length) <= 2)
-      .flatMap((other) => this.get(other).filter(({ reading }) => isRespelling(other, reading)))
-    return hits.addAll(glosses, "meaning", TIER.folded + COST.otherSpelling)
+    if (key.length > LONGEST_WORD) return false
+    if (hits.addAll(this.respellings(key), "meaning", TIER.folded + COST.otherSpelling)) return true
+    const inflected = this.inflections(key, (form) => this.respellings(form))
+    return hits.addAll(inflected, "inflected", TIER.inflected)
   }
 
   findParts(hits: Hits, key: string): void {
@@ -161,6 +158,15 @@ export class JapaneseIndex {
         ? undefined
         : (at) => (hasKanji(key.charAt(at)) ? COST.skippedKanji : COST.skippedKana),
     )
+  }
+
+  private respellings(key: string): GlossKey[] {
+    const kanji = [...key].find(hasKanji)
+    if (!kanji) return []
+    const isRespelling = createRespellingTest(key)
+    return [kanji, ...this.parts.holding(kanji)]
+      .filter((other) => Math.abs(other.length - key.length) <= 2)
+      .flatMap((other) => this.get(other).filter(({ reading }) => isRespelling(other, reading)))
   }
 
   private inflections(key: string, lookUp?: (form: string) => readonly GlossKey[]): Candidate[] {

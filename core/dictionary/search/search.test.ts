@@ -43,6 +43,7 @@ test.each([
   ["romaji", "bàn", ["tsukue", "tukue", "tēburu"]],
   ["romaji", "du lịch", ["ryokou", "ryoko", "ryokō", "ryokoushimashita"]],
   ["inflected", "ăn", ["食べました", "たべたくなかった"]],
+  ["inflected", "bàn", ["話しあいました"]],
   ["inflected", "cao", ["高くなかった"]],
   ["inflected", "mệt", ["疲れる", "疲れました"]],
   ["kanji", "cảm ơn", ["感恩"]],
