@@ -40,6 +40,7 @@ async function openDatabase(settings: Settings, log: Log): Promise<Database> {
 
 export async function openSchool(settings: Settings): Promise<School> {
   const log = createLog(settings.LOG_LEVEL ?? (settings.demo ? "warn" : "info"))
+  const materials = readMaterials(projectPath("content/courses"))
   const database = await openDatabase(settings, log)
   const state = await prepareDatabase(database, settings.demo).catch(async (error) => {
     await database.close()
@@ -47,10 +48,10 @@ export async function openSchool(settings: Settings): Promise<School> {
   })
 
   const io = new Server({ transports: ["websocket"], serveClient: false, maxHttpBufferSize: 1e5 })
-  if (database.pool) {
+  if (database.eventPool) {
     const errorHandler = (err: Error): void =>
       log.error({ err }, "event not passed between servers")
-    io.adapter(createAdapter(database.pool, { errorHandler }))
+    io.adapter(createAdapter(database.eventPool, { errorHandler }))
   }
   // The operator's commands run without SECRET, and sign nothing that outlives them.
   const signer = createSigner(settings.SECRET ?? state.demo_secret ?? randomUUID())
@@ -63,7 +64,7 @@ export async function openSchool(settings: Settings): Promise<School> {
     signer,
     mailCode: createCodeMailer(settings),
     verifyReceipt: settings.demo ? localStore(signer).verify : null,
-    materials: readMaterials(projectPath("content/courses")),
+    materials,
     lexicon: await openLexicon(database.db),
     clockOffset: state.demo_clock_offset,
     now: () => Date.now() + school.clockOffset,

@@ -1,19 +1,36 @@
 import { drizzle } from "drizzle-orm/node-postgres"
 import { migrate } from "drizzle-orm/node-postgres/migrator"
-import { Pool } from "pg"
+import { Pool, type PoolClient } from "pg"
 
 import type { Log } from "@/server/log"
+import { OperatorError } from "@/server/operator-error"
 import type { Database } from "./database"
 
 const POOL_SIZE = 16
+/** One connection listens and one sends. With more, socket events would overtake each other. */
+const EVENT_POOL_SIZE = 2
 
-export function connectPostgres(url: string, log: Log): Database {
-  const pool = new Pool({ connectionString: url, max: POOL_SIZE, connectionTimeoutMillis: 10_000 })
+function createPool(url: string, max: number, log: Log): Pool {
+  const pool = new Pool({ connectionString: url, max, connectionTimeoutMillis: 10_000 })
   // A connection that breaks without a listener would end the process.
   pool.on("error", () => {})
   pool.on("connect", (client) => {
     client.on("error", (err) => log.warn({ err }, "database connection lost"))
   })
+  return pool
+}
+
+export async function connectPostgres(url: string, log: Log): Promise<Database> {
+  const pool = createPool(url, POOL_SIZE, log)
+  const eventPool = createPool(url, EVENT_POOL_SIZE, log)
+  // An adapter closed just after its start never returns its connection, so nothing waits for it.
+  eventPool.on("connect", (client) => (client as PoolClient & { unref(): void }).unref())
+  try {
+    await pool.query("select")
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException
+    throw new OperatorError(`Cannot use the database at DATABASE_URL: ${message || code}`)
+  }
 
   const db = drizzle(pool)
   // Drizzle's own never returns a connection whose BEGIN failed, which drains the pool.
@@ -26,7 +43,7 @@ export function connectPostgres(url: string, log: Log): Database {
 
   return {
     db,
-    pool,
+    eventPool,
     async migrate(config) {
       const client = await pool.connect()
       try {
@@ -36,6 +53,11 @@ export function connectPostgres(url: string, log: Log): Database {
         client.release(true)
       }
     },
-    close: () => pool.end(),
+    async close() {
+      // Waits its turn behind the events not yet sent, which ending the pool would drop.
+      await eventPool.query("select").catch(() => {})
+      void eventPool.end()
+      await pool.end()
+    },
   }
 }

@@ -7,7 +7,7 @@ import { seatOf } from "@/server/bookings/queries"
 import { found, one } from "@/server/db/rows"
 import { type BookingRow, bookings } from "@/server/db/schema/lessons"
 import type { School } from "@/server/school"
-import { announce, roomAudience, seatAudience, tell } from "@/server/sockets/audience"
+import { announce, callAudience, roomAudience, seatAudience, tell } from "@/server/sockets/audience"
 import type { Connection, EventHandlers } from "@/server/sockets/connection"
 import { readRoomToken, requireOpenRoom } from "./pass"
 
@@ -33,11 +33,14 @@ function requireSeat(connection: Connection, roomId: string): void {
 export function leaveSeat(school: School, connection: Connection, hung_up: boolean): void {
   const { call, socket, user } = connection
   connection.call = null
-  if (!call || !holdsSeat(connection, call.room_id)) return
+  if (!call) return
+  socket.leave(callAudience(call.room_id, seatOf(user), call.call_id))
+  if (!holdsSeat(connection, call.room_id)) return
   socket.leave(seatAudience(call.room_id, seatOf(user)))
   tellPeer(school, connection, "room_peer_left", { ...call, hung_up })
 }
 
+/** Gives the lesson with the id of the call that held the seat until now. */
 function recordAttendance(
   school: School,
   { user }: Connection,
@@ -69,12 +72,13 @@ export const ROOM_EVENTS: EventHandlers<"room_enter" | "room_leave" | "room_sign
       const { socket, user } = connection
       if (connection.call?.call_id !== payload.call_id) leaveSeat(school, connection, true)
 
-      const seat = seatAudience(room_id, seatOf(user))
-      const earlierDevices = socket.to(seat)
+      const seat = seatOf(user)
+      // By call and not by seat, or two devices that enter at once would unseat each other.
+      const earlierDevice = socket.to(callAudience(room_id, seat, lesson[`${seat}_call_id`]))
       connection.call = { room_id, call_id: payload.call_id }
-      earlierDevices.emit("room_replaced", connection.call)
-      earlierDevices.socketsLeave(seat)
-      await socket.join(seat)
+      earlierDevice.emit("room_replaced", connection.call)
+      earlierDevice.socketsLeave(seatAudience(room_id, seat))
+      await socket.join([seatAudience(room_id, seat), callAudience(room_id, seat, payload.call_id)])
 
       if (!payload.resume) announce(school.io, [lesson.learner_id, lesson.teacher_id], "lessons")
       return { room_id, unit_id: lesson.material_unit_id, page: lesson.material_page }

@@ -16,6 +16,10 @@ export function seatAudience(roomId: string, seat: Seat): string {
   return `seat:${roomId}:${seat}`
 }
 
+export function callAudience(roomId: string, seat: Seat, callId: string | null): string {
+  return `call:${roomId}:${seat}:${callId}`
+}
+
 export function roomAudience(roomId: string): string[] {
   return [seatAudience(roomId, "learner"), seatAudience(roomId, "teacher")]
 }
