@@ -1,13 +1,15 @@
-import { and, asc, eq, getTableColumns, inArray } from "drizzle-orm"
+import { and, asc, eq, getTableColumns, gt, inArray, lt } from "drizzle-orm"
 import type * as z from "zod"
 
 import type { BOOKING_ROUTES, Booking } from "@/core/contract/bookings"
 import { Refusal } from "@/core/contract/reasons"
+import { LIVE_STATES } from "@/core/lessons/outcome"
 import { formLesson, isBookable, type LessonTime, lessonEnd } from "@/core/lessons/timing"
 import { choosePayment, type Payment } from "@/core/paying/payment"
 import { iso, localDate } from "@/core/time/local-time"
 import { lockActive, updateProfile } from "@/server/accounts/profiles"
 import type { Db } from "@/server/db/database"
+import { one } from "@/server/db/rows"
 import { bookings, slots } from "@/server/db/schema/lessons"
 import { profiles, teacherProfiles } from "@/server/db/schema/people"
 import { type Holdings, readEntitlement } from "@/server/paying/entitlement"
@@ -55,6 +57,17 @@ async function lockOpenSlots(tx: Db, order: Order, now: number) {
   return { first, slot_ids: held.map((slot) => slot.id) }
 }
 
+/** Comes before payment, so that nobody is sent to buy tickets for a lesson they cannot hold. */
+async function refuseOverlap(tx: Db, learnerId: string, lesson: LessonTime): Promise<void> {
+  const clashing = and(
+    eq(bookings.learner_id, learnerId),
+    inArray(bookings.state, LIVE_STATES),
+    lt(bookings.starts_at, iso(lessonEnd(lesson))),
+    gt(bookings.ends_at, lesson.starts_at),
+  )
+  if (await tx.$count(bookings, clashing)) throw new Refusal("overlap")
+}
+
 /** Tickets are never spent where the learner expected the trial or a plan to pay. */
 function agreePayment(
   holdings: Holdings,
@@ -81,12 +94,12 @@ export function bookLesson(school: School, order: Order): Promise<Booking> {
 
     const { first, slot_ids } = await lockOpenSlots(tx, order, now)
     const lesson = { starts_at: first.starts_at, minutes }
+    await refuseOverlap(tx, learner_id, lesson)
     const holdings = await readEntitlement(tx, learner, now)
     const payment = agreePayment(holdings, lesson, order.paid_by)
     const period = payment.paid_by === "plan" ? payment.period : undefined
 
-    // With the slots held, the only constraint left to conflict is the learner's own overlap.
-    const [booking] = await tx
+    const rows = await tx
       .insert(bookings)
       .values({
         ...lesson,
@@ -101,9 +114,8 @@ export function bookLesson(school: School, order: Order): Promise<Booking> {
         idempotency_key,
         created_at: iso(now),
       })
-      .onConflictDoNothing()
       .returning()
-    if (!booking) throw new Refusal("overlap")
+    const booking = one(rows)
 
     await tx.update(slots).set({ state: "booked" }).where(inArray(slots.id, slot_ids))
     if (payment.paid_by === "trial") await updateProfile(tx, learner_id, { trial_used: true })

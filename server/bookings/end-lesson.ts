@@ -8,6 +8,7 @@ import type { Db } from "@/server/db/database"
 import { one } from "@/server/db/rows"
 import { type BookingRow, bookings, slots } from "@/server/db/schema/lessons"
 import { outages } from "@/server/db/schema/operations"
+import { profiles } from "@/server/db/schema/people"
 import { grantTickets, refundTickets } from "@/server/paying/ledger"
 import type { School } from "@/server/school"
 import { announce, emptyRoom } from "@/server/sockets/audience"
@@ -37,9 +38,11 @@ export async function endLesson(
     if (!outcome) return null
 
     if (outcome.state === "cancelled") {
+      const teaching = and(eq(profiles.id, lesson.teacher_id), profiles.active)
+      const state = (await tx.$count(profiles, teaching)) ? "open" : "closed"
       // One at a time, in the time order in which a new booking locks them.
       for (const slotId of lesson.slot_ids) {
-        await tx.update(slots).set({ state: "open" }).where(eq(slots.id, slotId))
+        await tx.update(slots).set({ state }).where(eq(slots.id, slotId))
       }
     }
     await tx.update(bookings).set({ state: outcome.state, refunded: outcome.refund }).where(self)

@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql } from "drizzle-orm"
+import { and, eq, isNull, ne, sql } from "drizzle-orm"
 
 import { Refusal } from "@/core/contract/reasons"
 import type { EventPayload } from "@/core/contract/socket"
@@ -27,7 +27,7 @@ async function advanceThread(
   const state = sender.role === "learner" ? "open" : "answered"
   const stillWaiting = state === "open" && thread.state === "open"
   const keepsPreview = thread.kind === "qa" && thread.preview !== ""
-  const rows = await tx
+  const [advanced] = await tx
     .update(threads)
     .set({
       state,
@@ -37,9 +37,10 @@ async function advanceThread(
       [readMarkOf(sender)]: message.position,
       updated_at: stillWaiting ? undefined : message.created_at,
     })
-    .where(eq(threads.id, thread.id))
+    .where(and(eq(threads.id, thread.id), ne(threads.state, "closed")))
     .returning()
-  return one(rows)
+  if (!advanced) throw new Refusal("thread_closed")
+  return advanced
 }
 
 async function attachPhoto(
@@ -87,7 +88,6 @@ export async function storeMessage(
     if (fresh) requireOpenRoom(lesson, now)
     return { message, readers: [learner_id, lesson.teacher_id], inboxes: [] }
   }
-  if (fresh && thread.state === "closed") throw new Refusal("thread_closed")
   const advanced = fresh ? await advanceThread(tx, thread, sender, message) : thread
   return { message, readers: readersOf(advanced), inboxes: readersOf(thread) }
 }

@@ -2,6 +2,7 @@ import { asc, desc, type SQL, sql } from "drizzle-orm"
 import type { PgColumn } from "drizzle-orm/pg-core"
 
 import { Refusal } from "@/core/contract/reasons"
+import { iso } from "@/core/time/local-time"
 
 /** The one row asked for. A row that is someone else's is not found either. */
 export function one<Row>([row]: Row[]): Row {
@@ -33,7 +34,7 @@ export async function readPage<Time extends string, Row extends Record<"id" | Ti
   const [time, id] = cursor?.split("_") ?? []
   const beyond = latestFirst ? sql`<` : sql`>`
   const rows = await read({
-    after: time ? sql`(${table[by]}, ${table.id}) ${beyond} (${time}, ${id})` : undefined,
+    after: time ? sql`(${table[by]}, ${table.id}) ${beyond} (${iso(time)}, ${id})` : undefined,
     order: [table[by], table.id].map((column) => (latestFirst ? desc(column) : asc(column))),
     limit: limit + 1,
   })

@@ -49,18 +49,20 @@ export const DEDICATED_HANDLERS: Handlers<typeof DEDICATED_ROUTES> = {
   dedicated: async ({ db }, { user }) => ({ dedicated: await readDedicated(db, user.id) }),
 
   async assignTeacher({ db, io, now }, { params: { id }, body: { teacher_id } }) {
-    await db.transaction(async (tx) => {
+    const formerTeacher = await db.transaction(async (tx) => {
       await lockActive(tx, id, "learner")
+      const former = await readDedicated(tx, id)
+      if (teacher_id) await beginCourse(tx, id, teacher_id, now())
+      else await tx.update(assignments).set({ active: false }).where(eq(assignments.learner_id, id))
       const withOtherTeachers = and(
         eq(threads.kind, "dedicated"),
         eq(threads.learner_id, id),
         teacher_id ? ne(threads.assignee_id, teacher_id) : undefined,
       )
       await tx.update(threads).set({ state: "closed" }).where(withOtherTeachers)
-      if (teacher_id) await beginCourse(tx, id, teacher_id, now())
-      else await tx.update(assignments).set({ active: false }).where(eq(assignments.learner_id, id))
+      return former?.teacher_id ?? null
     })
-    announce(io, [id, teacher_id], "everything")
+    announce(io, [id, teacher_id, formerTeacher], "everything")
     return {}
   },
 

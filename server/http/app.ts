@@ -11,18 +11,15 @@ import {
   fastify,
   LogController,
 } from "fastify"
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from "fastify-type-provider-zod"
+import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod"
 
 import { REASONS, Refusal } from "@/core/contract/reasons"
 import { CLOCK_HEADER } from "@/core/contract/school"
 import { MAX_PHOTO_BYTES } from "@/core/contract/threads"
 import type { School } from "@/server/school"
+import { OPENAPI } from "./openapi"
 import { rateLimitOf } from "./rate-limits"
-import { toRefusal } from "./refusals"
+import { refuseUnreadable, toRefusal } from "./refusals"
 import { registerRoutes } from "./routes"
 import { serveWebBuild } from "./web-build"
 
@@ -49,6 +46,7 @@ export async function buildApp(school: School, webFolder?: string): Promise<Fast
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 120_000,
     frameworkErrors: refuse,
+    clientErrorHandler: refuseUnreadable,
     routerOptions: { querystringParser: parseQuery },
   })
   app.setValidatorCompiler(validatorCompiler)
@@ -93,13 +91,7 @@ export async function buildApp(school: School, webFolder?: string): Promise<Fast
     await app.register(rateLimit, rateLimitOf(settings))
   }
   await app.register(multipart, { limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 5 } })
-  await app.register(swagger, {
-    openapi: {
-      info: { title: "Online Vietnamese Lessons", version: "1" },
-      components: { securitySchemes: { bearer: { type: "http", scheme: "bearer" } } },
-    },
-    transform: jsonSchemaTransform,
-  })
+  await app.register(swagger, OPENAPI)
 
   registerRoutes(app, school)
   if (webFolder) await serveWebBuild(app, webFolder)

@@ -1,7 +1,9 @@
+import { STATUS_CODES } from "node:http"
+import type { Socket } from "node:net"
 import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod"
 import * as z from "zod"
 
-import { Refusal } from "@/core/contract/reasons"
+import { REASONS, Refusal } from "@/core/contract/reasons"
 import type { Log } from "@/server/log"
 
 function invalid(field: string, message = "is not valid"): Refusal {
@@ -22,4 +24,19 @@ export function toRefusal(error: unknown, log: Pick<Log, "error">): Refusal {
   }
   log.error({ err: error }, "request failed")
   return new Refusal("server_error")
+}
+
+/** Answers a request that Node gave up reading, such as a search with a whole article in it. */
+export function refuseUnreadable({ code }: { code: string }, socket: Socket): void {
+  const reason = code === "HPE_HEADER_OVERFLOW" ? "too_large" : "invalid_input"
+  const [status, message] = REASONS[reason]
+  const body = JSON.stringify({ reason, message })
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    "Connection: close",
+    "Content-Type: application/json",
+    `Content-Length: ${Buffer.byteLength(body)}`,
+  ]
+  if (socket.writable) socket.write([...head, "", body].join("\r\n"))
+  socket.destroy()
 }

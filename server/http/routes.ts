@@ -56,7 +56,7 @@ function schemaOf(name: string, route: Route): FastifySchema {
   return Object.fromEntries(Object.entries(parts).filter(([, part]) => part))
 }
 
-/** Runs before the body is read, so that a stranger's upload costs nothing. */
+/** Runs after the request limit and before the body is read, so that a stranger costs little. */
 function admit(school: School, roles: readonly Role[]): (request: FastifyRequest) => Promise<void> {
   return async (request) => {
     const user = await identify(school.db, request.headers.authorization?.replace(/^bearer +/i, ""))
@@ -75,7 +75,7 @@ export function registerRoutes(app: FastifyInstance, school: School): void {
       url: route.path,
       schema: schemaOf(name, route),
       config: route.perMinute ? { rateLimit: rateLimitOf(school.settings, route.perMinute) } : {},
-      onRequest: route.access === "anyone" ? [] : [admit(school, route.access)],
+      preParsing: route.access === "anyone" ? [] : [admit(school, route.access)],
       async handler(request, reply) {
         const { params, query, headers, body } = request
         const user = request.getDecorator<Caller | null>("user")

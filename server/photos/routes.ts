@@ -5,18 +5,18 @@ import { Refusal } from "@/core/contract/reasons"
 import { PHOTO_PATH, type PHOTO_ROUTES, PHOTO_SIZE } from "@/core/contract/threads"
 import { iso } from "@/core/time/local-time"
 import { openChannel } from "@/server/chat/channels"
-import { found, one } from "@/server/db/rows"
+import { one } from "@/server/db/rows"
 import { messages, photos } from "@/server/db/schema/chat"
 import type { Handlers } from "@/server/http/handler"
 import { reencode } from "./reencode"
 
 async function readUpload(request: FastifyRequest): Promise<Buffer> {
-  try {
-    return await found(await request.file()).toBuffer()
-  } catch (error) {
-    const tooLarge = error instanceof request.server.multipartErrors.RequestFileTooLargeError
-    throw new Refusal(tooLarge ? "photo_too_large" : "not_an_image")
-  }
+  const part = await request.file().catch(() => undefined)
+  const bytes = await part?.toBuffer().catch(() => undefined)
+  // `toBuffer` does not throw where the limit falls between two chunks.
+  if (part?.file.truncated) throw new Refusal("photo_too_large")
+  if (!bytes) throw new Refusal("not_an_image")
+  return bytes
 }
 
 export const PHOTO_HANDLERS: Handlers<typeof PHOTO_ROUTES> = {

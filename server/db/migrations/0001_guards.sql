@@ -23,5 +23,15 @@ BEGIN
 END $$;
 --> statement-breakpoint
 CREATE TRIGGER ledger_is_append_only
-  BEFORE DELETE OR UPDATE OF lot_id, delta, reason, created_at ON ticket_ledger
-  FOR EACH ROW EXECUTE FUNCTION refuse_ledger_change();
+  BEFORE DELETE OR TRUNCATE
+    OR UPDATE OF id, lot_id, delta, reason, booking_id, adjustment_id, created_at ON ticket_ledger
+  FOR EACH STATEMENT EXECUTE FUNCTION refuse_ledger_change();
+--> statement-breakpoint
+-- Erasing a person blanks these columns. Nothing else may change them.
+CREATE TRIGGER ledger_only_forgets BEFORE UPDATE ON ticket_ledger FOR EACH ROW
+  WHEN (
+    (NEW.learner_id IS NOT NULL AND NEW.learner_id IS DISTINCT FROM OLD.learner_id)
+    OR (NEW.agent_id IS NOT NULL AND NEW.agent_id IS DISTINCT FROM OLD.agent_id)
+    OR (NEW.note IS NOT NULL AND NEW.note IS DISTINCT FROM OLD.note)
+  )
+  EXECUTE FUNCTION refuse_ledger_change();
