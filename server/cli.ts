@@ -1,7 +1,7 @@
 import { Command } from "commander"
-import * as z from "zod"
 
 import { Refusal } from "@/core/contract/reasons"
+import { addDictionaryCommands } from "./commands/dictionary"
 import { addServingCommands } from "./commands/serving"
 import { addStaffCommands } from "./commands/staff"
 import { OperatorError } from "./operator-error"
@@ -13,10 +13,9 @@ const program = new Command("vietnamese-lessons")
   .showHelpAfterError()
 addServingCommands(program)
 addStaffCommands(program)
+addDictionaryCommands(program)
 
 program.parseAsync().catch((error: unknown) => {
-  if (error instanceof z.ZodError) console.error(z.prettifyError(error))
-  else if (error instanceof OperatorError || error instanceof Refusal) console.error(error.message)
-  else console.error(error)
+  console.error(error instanceof OperatorError || error instanceof Refusal ? error.message : error)
   process.exit(1)
 })

@@ -1,6 +1,7 @@
 import { seedDemo } from "./demo/seed"
 import { buildApp } from "./http/app"
 import { startJobs } from "./jobs/runner"
+import { OperatorError } from "./operator-error"
 import { openSchool, type School } from "./school"
 import type { Settings } from "./settings"
 import { serveSockets } from "./sockets/serve-sockets"
@@ -19,16 +20,19 @@ export async function serve(settings: Settings, webFolder?: string): Promise<Run
   const stopJobs = await startJobs(school)
   const app = await buildApp(school, webFolder)
   serveSockets(school, app.server)
-  const url = await app.listen({ host: settings.HOST, port: settings.PORT })
 
-  return {
-    school,
-    url,
-    async stop() {
-      const closed = app.close()
-      school.io.engine.close()
-      await Promise.all([closed, stopJobs()])
-      await school.close()
-    },
+  async function stop(): Promise<void> {
+    const closed = app.close()
+    school.io.engine.close()
+    await Promise.all([closed, stopJobs()])
+    await school.close()
+  }
+
+  await app.ready()
+  try {
+    return { school, stop, url: await app.listen({ host: settings.HOST, port: settings.PORT }) }
+  } catch (error) {
+    await stop()
+    throw new OperatorError(`${(error as Error).message}. Set another PORT or HOST.`)
   }
 }

@@ -10,7 +10,6 @@ import {
 } from "@/server/demo/sample-people"
 import { OperatorError } from "@/server/operator-error"
 import { projectPath } from "@/server/project-path"
-import { serve } from "@/server/serve"
 import { readSettings, type Settings } from "@/server/settings"
 import { demoSettings } from "./context"
 
@@ -23,6 +22,8 @@ function webFolder(): string {
 }
 
 async function serveUntilSignal(settings: Settings, web: boolean): Promise<string> {
+  // Loaded here, so that the managing commands start without the HTTP server.
+  const { serve } = await import("@/server/serve")
   const { url, stop } = await serve(settings, web ? webFolder() : undefined)
   new Promise((signalled) => process.on("SIGINT", signalled).on("SIGTERM", signalled))
     .then(stop)

@@ -1,5 +1,6 @@
 import { type Command, Option } from "commander"
 import { eq } from "drizzle-orm"
+import type * as z from "zod"
 
 import { halfWidth } from "@/core/contract/fields"
 import { CATEGORIES } from "@/core/contract/materials"
@@ -7,10 +8,12 @@ import { ACCENTS, JLPT_LEVELS } from "@/core/contract/teachers"
 import { closeAccount } from "@/server/accounts/departure"
 import { createProfile } from "@/server/accounts/profiles"
 import { profiles } from "@/server/db/schema/people"
+import { OperatorError } from "@/server/operator-error"
 import {
   addTeacher,
   editStaff,
   findStaff,
+  refuseTakenAddress,
   staffSchema,
   teachingSchema,
 } from "@/server/teachers/staff"
@@ -18,6 +21,8 @@ import { readInput, withSchool } from "./context"
 
 type StaffRole = "teacher" | "support"
 type Flags = Record<string, string | undefined>
+
+const FLAG_NAMES: Flags = { display_name: "name", bio_ja: "bio" }
 
 function optionsOf(role: StaffRole): Option[] {
   const person = [
@@ -49,15 +54,26 @@ async function toFields(flags: Flags): Promise<Record<string, unknown>> {
   }
 }
 
+function checked<Fields>(schema: z.ZodType<Fields>, fields: object): Fields {
+  const parsed = schema.safeParse(fields)
+  if (parsed.success) return parsed.data
+  const faults = parsed.error.issues.map(({ path, message }) => {
+    const field = String(path[0])
+    return `--${FLAG_NAMES[field] ?? field}: ${message}`
+  })
+  throw new OperatorError([...new Set(faults)].join("\n"))
+}
+
 function addRoleCommands(parent: Command, role: StaffRole): void {
   const add = parent.command("add").description("make an account, which signs in by a mailed code")
   for (const option of optionsOf(role)) add.addOption(option.makeOptionMandatory())
   add.action(async (flags: Flags) => {
     const fields = await toFields(flags)
     // The zone follows the person's device from their first sign-in.
-    const person = staffSchema.parse({ ...fields, time_zone: "Asia/Tokyo" })
-    const teaching = role === "teacher" && teachingSchema.parse(fields)
+    const person = checked(staffSchema, { ...fields, time_zone: "Asia/Tokyo" })
+    const teaching = role === "teacher" && checked(teachingSchema, fields)
     await withSchool(async ({ db, now }) => {
+      await refuseTakenAddress(db, person.email)
       if (teaching) await addTeacher(db, person, teaching, now())
       else await createProfile(db, { ...person, role }, now())
       return `Added ${person.email}.`
@@ -68,8 +84,8 @@ function addRoleCommands(parent: Command, role: StaffRole): void {
   for (const option of optionsOf(role)) edit.addOption(option)
   edit.action(async (address: string, flags: Flags) => {
     const fields = await toFields(flags)
-    const person = staffSchema.partial().parse(fields)
-    const teaching = teachingSchema.partial().parse(fields)
+    const person = checked(staffSchema.partial(), fields)
+    const teaching = checked(teachingSchema.partial(), fields)
     await withSchool(async ({ db }) => {
       await editStaff(db, (await findStaff(db, role, address)).id, person, teaching)
       return `Saved ${address}.`

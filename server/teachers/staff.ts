@@ -1,14 +1,14 @@
 import { randomUUID } from "node:crypto"
-import { and, eq, ne } from "drizzle-orm"
+import { and, eq } from "drizzle-orm"
 import * as z from "zod"
 
 import { displayName } from "@/core/contract/accounts"
 import { email, text, timeZone } from "@/core/contract/fields"
 import { CATEGORIES } from "@/core/contract/materials"
 import { ACCENTS, JLPT_LEVELS } from "@/core/contract/teachers"
-import { createProfile, updateProfile } from "@/server/accounts/profiles"
+import { createProfile, lockProfile, updateProfile } from "@/server/accounts/profiles"
 import type { Db } from "@/server/db/database"
-import { type ProfileRow, profiles, teacherProfiles } from "@/server/db/schema/people"
+import { loginCodes, type ProfileRow, profiles, teacherProfiles } from "@/server/db/schema/people"
 import { OperatorError } from "@/server/operator-error"
 import { reencode } from "@/server/photos/reencode"
 
@@ -22,7 +22,10 @@ export const teachingSchema = z.object({
   bio_ja: text(1000),
   jlpt: z.enum(JLPT_LEVELS),
   accent: z.enum(ACCENTS),
-  specialties: z.array(z.enum(CATEGORIES)).min(1),
+  specialties: z
+    .array(z.enum(CATEGORIES))
+    .min(1)
+    .overwrite((list) => [...new Set(list)]),
   photo: z.instanceof<typeof Buffer>(Buffer),
 })
 type Teaching = z.infer<typeof teachingSchema>
@@ -53,9 +56,15 @@ export async function findStaff(
   const [profile] = await db
     .select()
     .from(profiles)
-    .where(and(eq(profiles.email, email.parse(address)), eq(profiles.role, role)))
+    .where(and(eq(profiles.email, email.safeParse(address).data ?? ""), eq(profiles.role, role)))
   if (!profile) throw new OperatorError(`No ${role} account has the address ${address}.`)
   return profile
+}
+
+export async function refuseTakenAddress(db: Db, address: string): Promise<void> {
+  if (await db.$count(profiles, eq(profiles.email, address))) {
+    throw new OperatorError(`${address} already has an account.`)
+  }
 }
 
 export async function editStaff(
@@ -66,8 +75,13 @@ export async function editStaff(
 ): Promise<void> {
   const portrait = photo && (await portraitOf(photo))
   await db.transaction(async (tx) => {
-    const rival = and(eq(profiles.email, person.email ?? ""), ne(profiles.id, id))
-    if (await tx.$count(profiles, rival)) throw new OperatorError(`${person.email} is taken.`)
+    const { email: before } = await lockProfile(tx, id)
+    if (person.email && person.email !== before) {
+      await refuseTakenAddress(tx, person.email)
+      // The old address may be a stranger's. The first code sent to the new one signs them out.
+      await tx.delete(loginCodes).where(eq(loginCodes.profile_id, id))
+      await updateProfile(tx, id, { email_proven: false })
+    }
     await updateProfile(tx, id, person)
     await tx
       .update(teacherProfiles)
