@@ -22,7 +22,8 @@ import { api } from "@/lib/api/client"
 export default function ScheduleScreen(): ReactNode {
   const { t } = useTranslation()
   const formats = useFormats()
-  const [day, setDay] = useState(useToday())
+  const today = useToday()
+  const [day = today, setDay] = useState<string>()
   const [copying, setCopying] = useState(false)
   const monday = mondayOf(day)
   const schedule = useApi("schedule", { query: { week: monday } })

@@ -97,7 +97,7 @@ test("check 4: 50 minutes take two tickets and two adjacent slots", async ({ ope
   await app.press("Confirm")
   await app.sees("My lessons")
   await app.go("/")
-  await expect(app.control("Tickets: 2")).toBeVisible()
+  await expect(app.control("2 Tickets")).toBeVisible()
   const states = await Promise.all(
     ["20:00", "20:30", "21:00"].map(async (time) => (await learner.slotAt(time)).state),
   )
@@ -128,14 +128,14 @@ test("check 6: cancelling 3 hours ahead refunds the ticket and opens the slot", 
 }) => {
   const learner = await regular(school, "tickets4")
   const app = await cancel(open, learner, await learner.book("12:00"), "come back to you")
-  await expect(app.control("Tickets: 4")).toBeVisible()
+  await expect(app.control("4 Tickets")).toBeVisible()
   expect((await learner.slotAt("12:00")).state).toBe("open")
 })
 
 test("check 7: cancelling 1 hour ahead refunds nothing", async ({ open, school }) => {
   const learner = await regular(school, "tickets4")
   const app = await cancel(open, learner, await learner.book("10:00"), "are not refunded")
-  await expect(app.control("Tickets: 3")).toBeVisible()
+  await expect(app.control("3 Tickets")).toBeVisible()
 })
 
 test("check 8: a daily plan refuses a second lesson that day, and says why", async ({

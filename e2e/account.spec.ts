@@ -59,10 +59,10 @@ test("buying, backing out, restoring, renewing, cancelling and lapsing", async (
   await app.press("Buy: Tickets × 9")
   await app.press("Pay")
   await expect(app.page.getByRole("alert")).toHaveText("You're offline")
-  await expect(app.control("Tickets: 0", "group")).toBeVisible()
+  await expect(app.control("0 Tickets", "group")).toBeVisible()
   await app.page.unrouteAll()
   await app.press("Restore purchases")
-  await expect(app.control("Tickets: 9", "group")).toBeVisible()
+  await expect(app.control("9 Tickets", "group")).toBeVisible()
 
   for (const verb of ["Buy", "Renew"]) {
     await app.press(`${verb}: 8 lessons a month`)
@@ -78,9 +78,9 @@ test("buying, backing out, restoring, renewing, cancelling and lapsing", async (
   await school.moveClock("09:00", 45)
   await app.go("/plans")
   await app.sees("Cancelled, ends")
-  await expect(app.control("Left this month: 8", "group")).toBeVisible()
+  await expect(app.control("8 Left this month", "group")).toBeVisible()
   await school.moveClock("09:00", 63)
-  await expect(app.control("Plan lessons: 0", "group")).toBeVisible()
+  await expect(app.control("0 Plan lessons", "group")).toBeVisible()
 })
 
 test("the profile follows edits and the device's zone, and signing out leaves nothing", async ({

@@ -131,5 +131,5 @@ test("a teacher who never comes costs nothing and earns a bonus ticket", async (
   await app.sees("Teacher absent")
   await app.press("Back to Home")
   await app.sees("Free trial balance: 1")
-  await expect(app.control("Tickets: 1")).toBeVisible()
+  await expect(app.control("1 Tickets")).toBeVisible()
 })

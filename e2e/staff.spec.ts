@@ -101,7 +101,7 @@ test("support adjusts tickets and assigns a dedicated teacher, who plans the cou
   await agent.type("Reason", "入会特典")
   await agent.press("Save")
   await agent.sees("高橋 けい: 入会特典")
-  await expect(app.control("Tickets: 3")).toBeVisible()
+  await expect(app.control("3 Tickets")).toBeVisible()
 
   await agent.tap("Dedicated teacher")
   await agent.tap("Lê Thu Hương")

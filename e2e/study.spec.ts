@@ -65,7 +65,7 @@ test("cards swiped and a unit done offline reach the server later, once", async 
   await app.sees("1 left")
   await swipe(app, -150)
   await app.press("Know")
-  await expect(app.control("Known at once: 1", "group")).toBeVisible()
+  await expect(app.control("1 Known at once", "group")).toBeVisible()
   await app.press("Back to the deck")
   await app.sees("Nothing is due today")
   await app.press("Back")

@@ -34,9 +34,9 @@ export default function DictionaryScreen(): ReactNode {
         />
       }
     >
-      <LetterBar typed={typed} />
       <OfflineNote />
-      <ScrollView keyboardShouldPersistTaps="handled" className="border-t border-line">
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <LetterBar typed={typed} />
         {query ? (
           <SearchResults query={query} onOpen={open} />
         ) : (

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from "react"
-import { View } from "react-native"
 import { router } from "expo-router"
 import { useTranslation } from "react-i18next"
 
@@ -7,7 +6,6 @@ import { Chips } from "@/components/ui/chips"
 import type { NoticeProps } from "@/components/ui/notice"
 import { PagedList } from "@/components/ui/paged-list"
 import { Screen } from "@/components/ui/screen"
-import { JoinButton } from "@/components/lessons/join-button"
 import { LessonRow } from "@/components/lessons/lesson-row"
 import { ZoneNote } from "@/components/lessons/zone-note"
 import { usePages } from "@/hooks/usePages"
@@ -45,12 +43,7 @@ export default function LessonsScreen(): ReactNode {
         key={when}
         pages={lists[when]}
         empty={empty}
-        row={(booking) => (
-          <View>
-            <LessonRow booking={booking} />
-            <JoinButton booking={booking} className="mx-4 my-3" />
-          </View>
-        )}
+        row={(booking) => <LessonRow booking={booking} />}
       />
     </Screen>
   )

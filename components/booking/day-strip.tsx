@@ -29,7 +29,6 @@ export function DayStrip({ days, value, onChange, isEmpty }: DayStripProps): Rea
           key={day}
           label={formats.shortDay(day)}
           note={formats.weekday(day)}
-          description={formats.day(day)}
           look={day === value ? "current" : "plain"}
           disabled={isEmpty?.(day)}
           onPress={() => onChange(day)}

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react"
-import { Pressable, ScrollView, View } from "react-native"
+import { Pressable, View } from "react-native"
 import { useTranslation } from "react-i18next"
 
 import { Text } from "@/components/ui/text"
@@ -16,53 +16,48 @@ interface LetterBarProps {
 /** The letters and tones that a Japanese keyboard lacks. A tone goes on the last syllable. */
 export function LetterBar({ typed }: LetterBarProps): ReactNode {
   const { t } = useTranslation()
-  const keys = [
-    ...LETTERS.map((letter) => ({
-      face: letter,
-      name: letter,
-      isTone: false,
-      result: () => typed.text + letter,
-    })),
-    ...TONES.map((tone) => ({
-      face: withTone("a", tone),
-      name: t("dictionary.toneKey", { name: TONE_FACTS[tone].name }),
-      isTone: true,
-      result: () => withToneOnLastSyllable(typed.text, tone),
-    })),
-  ]
-  return (
-    <View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="always"
-        contentContainerClassName="px-3 py-1"
+
+  function key(face: string, edit: (text: string) => string, toneName?: string): ReactNode {
+    return (
+      <Pressable
+        key={face}
+        role="button"
+        aria-label={toneName && t("dictionary.toneKey", { name: toneName })}
+        onPress={() => typed.replace(edit(typed.text))}
+        className="h-11 flex-1 px-0.5 py-1 active:opacity-60"
       >
-        {keys.map(({ face, name, isTone, result }) => (
-          <Pressable
-            key={name}
-            role="button"
-            aria-label={name}
-            onPress={() => typed.replace(result())}
-            className="h-11 w-11 p-0.5 active:opacity-60"
+        <View
+          className={classNames(
+            "flex-1 items-center justify-center rounded-md",
+            toneName ? "bg-purple-tint" : "border border-line",
+          )}
+        >
+          <Text
+            variant="header"
+            maxFontSizeMultiplier={1.2}
+            className={classNames(toneName && "text-purple-ink")}
           >
-            <View
-              className={classNames(
-                "flex-1 items-center justify-center rounded-md",
-                isTone ? "bg-purple-tint" : "border border-line",
-              )}
-            >
-              <Text
-                variant="header"
-                maxFontSizeMultiplier={1.3}
-                className={classNames(isTone && "text-purple-ink")}
-              >
-                {face}
-              </Text>
-            </View>
-          </Pressable>
-        ))}
-      </ScrollView>
+            {face}
+          </Text>
+        </View>
+      </Pressable>
+    )
+  }
+
+  return (
+    <View className="flex-row flex-wrap border-b border-line px-1.5 py-1">
+      <View className="min-w-72 grow flex-row">
+        {LETTERS.map((letter) => key(letter, (text) => text + letter))}
+      </View>
+      <View className="min-w-72 grow flex-row">
+        {TONES.map((tone) =>
+          key(
+            withTone("a", tone),
+            (text) => withToneOnLastSyllable(text, tone),
+            TONE_FACTS[tone].name,
+          ),
+        )}
+      </View>
     </View>
   )
 }

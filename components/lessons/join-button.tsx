@@ -9,7 +9,7 @@ import { roomOpens } from "@/core/lessons/timing"
 import { iso, MINUTE } from "@/core/time/local-time"
 import { useAction } from "@/hooks/useAction"
 import { useIsDemo } from "@/hooks/useIsDemo"
-import { useNow } from "@/hooks/useNow"
+import { useByClock } from "@/hooks/useNow"
 
 interface JoinButtonProps extends Pick<ButtonProps, "variant" | "className"> {
   booking: Booking
@@ -18,7 +18,7 @@ interface JoinButtonProps extends Pick<ButtonProps, "variant" | "className"> {
 /** Join while the room is open. Before that, the demo offers to move its clock there. */
 export function JoinButton({ booking, variant, className }: JoinButtonProps): ReactNode {
   const { t } = useTranslation()
-  const status = roomStatus(booking, useNow())
+  const status = useByClock((now) => roomStatus(booking, now))
   const demo = useIsDemo()
   const skip = useAction("moveClock")
 

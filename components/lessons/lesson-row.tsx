@@ -11,6 +11,7 @@ import type { Booking } from "@/core/contract/bookings"
 import type { BookingState } from "@/core/lessons/outcome"
 import { useFormats } from "@/hooks/useFormats"
 import { usePartner } from "@/hooks/usePartner"
+import { JoinButton } from "./join-button"
 
 const STATE_TONES: Record<BookingState, Tone> = {
   booked: "blue",
@@ -23,7 +24,7 @@ const STATE_TONES: Record<BookingState, Tone> = {
 
 interface LessonRowProps {
   booking: Booking
-  /** Whether pressing it opens the lesson's screen. */
+  /** Whether it leads to the lesson's screen and its room. */
   opens?: boolean
   children?: ReactNode
 }
@@ -36,6 +37,7 @@ export function LessonRow({ booking, opens = true, children }: LessonRowProps): 
       leading={<Avatar photoUrl={partner.photoUrl} />}
       title={useFormats().lessonTime(booking)}
       subtitle={partner.name}
+      footer={opens && <JoinButton booking={booking} className="mx-4 mb-3" />}
       onPress={opens ? () => router.push(`/lessons/${booking.id}`) : undefined}
     >
       <View className="flex-row flex-wrap gap-1.5">

@@ -31,8 +31,6 @@ const LOOKS = {
 interface GridCellProps {
   label: string
   note?: string
-  /** Read out in place of the label and note. */
-  description?: string
   look?: keyof typeof LOOKS
   disabled?: boolean
   onPress(): void
@@ -41,7 +39,6 @@ interface GridCellProps {
 export function GridCell({
   label,
   note,
-  description,
   look = "plain",
   disabled,
   onPress,
@@ -49,7 +46,6 @@ export function GridCell({
   return (
     <Pressable
       role="button"
-      aria-label={description}
       aria-current={look === "current"}
       accessibilityState={{ selected: look === "current" }}
       disabled={disabled}

@@ -12,6 +12,8 @@ export interface RowProps {
   trailing?: ReactNode
   /** A button beside the row, outside its own touch area. */
   action?: ReactNode
+  /** The same, beneath the row. */
+  footer?: ReactNode
   /** Given where pressing ticks the row rather than opening something. */
   checked?: boolean
   danger?: boolean
@@ -27,6 +29,7 @@ export function Row({
   leading,
   trailing,
   action,
+  footer,
   checked,
   danger,
   onPress,
@@ -58,20 +61,23 @@ export function Row({
     </>
   )
   return (
-    <View className="flex-row items-center border-b border-line">
-      {onPress ? (
-        <Pressable
-          role={ticks ? "checkbox" : "button"}
-          aria-checked={checked}
-          onPress={() => onPress()}
-          className={`${LAYOUT} active:bg-muted`}
-        >
-          {content}
-        </Pressable>
-      ) : (
-        <View className={LAYOUT}>{content}</View>
-      )}
-      {Boolean(action) && <View className="pr-3">{action}</View>}
+    <View className="border-b border-line">
+      <View className="flex-row items-center">
+        {onPress ? (
+          <Pressable
+            role={ticks ? "checkbox" : "button"}
+            aria-checked={checked}
+            onPress={() => onPress()}
+            className={`${LAYOUT} active:bg-muted`}
+          >
+            {content}
+          </Pressable>
+        ) : (
+          <View className={LAYOUT}>{content}</View>
+        )}
+        {Boolean(action) && <View className="pr-3">{action}</View>}
+      </View>
+      {footer}
     </View>
   )
 }

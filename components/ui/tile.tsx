@@ -22,7 +22,7 @@ export function Tile({ accent, icon, count, label, onPress }: TileProps): ReactN
   return (
     <Pressable
       role={onPress ? "button" : "group"}
-      aria-label={`${label}: ${count}`}
+      aria-label={`${count} ${label}`}
       tabIndex={onPress ? 0 : -1}
       onPress={onPress}
       className={classNames(

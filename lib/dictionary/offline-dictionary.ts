@@ -3,16 +3,19 @@ import { DICTIONARY_ROUTES } from "@/core/contract/dictionary"
 import type { ReplyOf, RequestOf } from "@/core/contract/routes"
 import { unpackBasicWords } from "@/core/dictionary/basic-words"
 import { createDictionary, type Dictionary } from "@/core/dictionary/dictionary"
+import type { LexiconEntry } from "@/core/dictionary/schema"
 import { cachedReplies, cachedReply, cacheStamp } from "@/lib/storage/reply-cache"
 import type { DictionaryRoute } from "./read-dictionary"
 
+let basic: LexiconEntry[] | undefined
 let built: { stamp: string; dictionary: Dictionary } | undefined
 
 /** The server's own search code, over the basic words and the entries opened on this device. */
 function dictionary(): Dictionary {
   const stamp = cacheStamp("entry")
   if (built?.stamp !== stamp) {
-    const entries = [...unpackBasicWords(basicWords), ...cachedReplies("entry")]
+    basic ??= unpackBasicWords(basicWords)
+    const entries = [...basic, ...cachedReplies("entry")]
     built = { stamp, dictionary: createDictionary(entries) }
   }
   return built.dictionary

@@ -33,9 +33,9 @@ export function cachedReplies<Name extends RouteName>(name: Name): ReplyOf<Name>
   return keysOf(name).flatMap((key) => accountStorage.read<ReplyOf<Name>>(key) ?? [])
 }
 
-/** Changes whenever a reply of the route is cached that was not the latest already. */
+/** Changes whenever the set of a route's cached replies does. */
 export function cacheStamp(name: RouteName): string {
-  return keysOf(name).join()
+  return keysOf(name).sort().join()
 }
 
 export function cacheReply(name: RouteName, request: unknown, reply: unknown): void {
