@@ -12,7 +12,7 @@ const wanted = createHash("sha256").update(readFileSync("bun.lock")).digest("hex
 
 if (!existsSync(STAMP) || readFileSync(STAMP, "utf8") !== wanted) {
   console.log(`Installing dependencies with ${packageManager}…`)
-  const command = `npm exec --yes --package ${packageManager} -- bun install --frozen-lockfile --ignore-scripts`
+  const command = `npm exec --yes --package ${packageManager} -- bun install --frozen-lockfile`
   const { status } = spawnSync(command, { shell: true, stdio: "inherit" })
   if (status !== 0) process.exit(status ?? 1)
   writeFileSync(STAMP, wanted)
