@@ -7,8 +7,6 @@ import { OperatorError } from "@/server/operator-error"
 import type { Database } from "./database"
 
 const POOL_SIZE = 16
-/** One connection listens and one sends. With more, socket events would overtake each other. */
-const EVENT_POOL_SIZE = 2
 
 function createPool(url: string, max: number, log: Log): Pool {
   const pool = new Pool({ connectionString: url, max, connectionTimeoutMillis: 10_000 })
@@ -20,11 +18,25 @@ function createPool(url: string, max: number, log: Log): Pool {
   return pool
 }
 
+/**
+ * One connection listens and one sends: with more, socket events would overtake each other.
+ * Socket.IO's adapter returns neither a listener that broke, which would block the sender, nor
+ * one that it was still opening when it closed, which would keep a command from ending.
+ */
+function createEventPool(url: string, log: Log): Pool {
+  const lent = new Set<PoolClient>()
+  return createPool(url, 2, log)
+    .on("acquire", (client) => lent.add(client))
+    .on("release", (_error, client) => lent.delete(client))
+    .on("connect", (client: PoolClient & { unref?(): void }) => {
+      client.unref?.()
+      client.on("end", () => lent.has(client) && client.release(true))
+    })
+}
+
 export async function connectPostgres(url: string, log: Log): Promise<Database> {
   const pool = createPool(url, POOL_SIZE, log)
-  const eventPool = createPool(url, EVENT_POOL_SIZE, log)
-  // An adapter closed just after its start never returns its connection, so nothing waits for it.
-  eventPool.on("connect", (client) => (client as PoolClient & { unref(): void }).unref())
+  const eventPool = createEventPool(url, log)
   try {
     await pool.query("select")
   } catch (error) {

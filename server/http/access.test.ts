@@ -170,6 +170,10 @@ test("the tables name every route and every socket event", async () => {
   expect(names(SOCKET)).toEqual(Object.keys(CLIENT_EVENTS).sort())
 })
 
+test("HEAD is guarded like GET", async () => {
+  expect((await fetch(school.server.url + photo, { method: "HEAD" })).status).toBe(401)
+})
+
 test("a stranger's lists hold nothing of other people", async () => {
   const lists = [
     [otherLearner, "bookings", "decks", "threads"],

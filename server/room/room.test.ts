@@ -207,3 +207,20 @@ test.runIf(POSTGRES_URL)("two servers share a clock and a room, and settle once"
   await Promise.all([school.runJobs(), runJobs(second.school)])
   expect(await missed.result()).toEqual(["no_show_teacher", 5])
 })
+
+test.runIf(POSTGRES_URL)(
+  "a room carries on each time the database drops the listener",
+  async () => {
+    const { learner, teacher, lesson } = await lessonAt("19:56")
+    const [caller, callee] = [await learner.enter(lesson), await teacher.enter(lesson)]
+    const listeners =
+      "from pg_stat_activity where datname = current_database() and query ~ '^LISTEN'"
+    for (const round of [1, 2]) {
+      const [{ pid }] = await school.query(`select pid, pg_terminate_backend(pid) ${listeners}`)
+      const renewed = `select pid ${listeners} and pid <> ${pid}`
+      await eventually(async () => expect(await school.query(renewed)).toHaveLength(1))
+      await caller.emit("room_signal", offerFrom(caller))
+      await callee.hears("room_signal", round)
+    }
+  },
+)
