@@ -2,7 +2,7 @@ import { and, eq } from "drizzle-orm"
 
 import { Refusal } from "@/core/contract/reasons"
 import { iso } from "@/core/time/local-time"
-import type { Db } from "@/server/db/database"
+import { type Blanks, type Db, prepared } from "@/server/db/database"
 import { one } from "@/server/db/rows"
 import { type ProfileRow, profiles } from "@/server/db/schema/people"
 
@@ -40,12 +40,16 @@ export async function findActiveByEmail(db: Db, email: string): Promise<ProfileR
   return profile
 }
 
+const selectLocked = prepared((tx, { id }: Blanks<{ id: string }>) =>
+  tx.select().from(profiles).where(eq(profiles.id, id)).for("no key update"),
+)
+
 /**
  * Holds a person's row to the end of the transaction. Whatever changes a learner's bookings or
  * entitlement takes this lock first, so those changes happen one at a time and never deadlock.
  */
 export async function lockProfile(tx: Db, id: string): Promise<ProfileRow> {
-  return one(await tx.select().from(profiles).where(eq(profiles.id, id)).for("no key update"))
+  return one(await selectLocked(tx, { id }))
 }
 
 /** As `lockProfile`, for a person who must still be with the school in a given role. */

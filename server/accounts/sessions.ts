@@ -4,7 +4,7 @@ import { and, eq, getTableColumns, ne } from "drizzle-orm"
 import type { Profile, Session } from "@/core/contract/accounts"
 import { Refusal } from "@/core/contract/reasons"
 import { iso } from "@/core/time/local-time"
-import type { Db } from "@/server/db/database"
+import { type Blanks, type Db, prepared } from "@/server/db/database"
 import { type ProfileRow, profiles, sessions } from "@/server/db/schema/people"
 
 /** The signed-in person behind a request or a socket. */
@@ -35,9 +35,8 @@ export async function openSession(
   return { token, profile: toProfile(profile) }
 }
 
-export async function identify(db: Db, token: unknown): Promise<Caller> {
-  if (typeof token !== "string") throw new Refusal("signed_out")
-  const [caller] = await db
+const selectCaller = prepared((db, { hash }: Blanks<{ hash: string }>) =>
+  db
     .select({
       ...getTableColumns(profiles),
       token_hash: sessions.token_hash,
@@ -46,7 +45,12 @@ export async function identify(db: Db, token: unknown): Promise<Caller> {
     })
     .from(sessions)
     .innerJoin(profiles, eq(profiles.id, sessions.profile_id))
-    .where(and(eq(sessions.token_hash, hashToken(token)), profiles.active))
+    .where(and(eq(sessions.token_hash, hash), profiles.active)),
+)
+
+export async function identify(db: Db, token: unknown): Promise<Caller> {
+  if (typeof token !== "string") throw new Refusal("signed_out")
+  const [caller] = await selectCaller(db, { hash: hashToken(token) })
   if (!caller) throw new Refusal("signed_out")
   return caller
 }

@@ -1,23 +1,18 @@
-import { and, asc, eq, getTableColumns, gt, inArray, lt } from "drizzle-orm"
 import type * as z from "zod"
 
 import type { BOOKING_ROUTES, Booking } from "@/core/contract/bookings"
 import { Refusal } from "@/core/contract/reasons"
-import { LIVE_STATES } from "@/core/lessons/outcome"
 import { formLesson, isBookable, type LessonTime, lessonEnd } from "@/core/lessons/timing"
 import { choosePayment, type Payment } from "@/core/paying/payment"
 import { iso, localDate } from "@/core/time/local-time"
 import { lockActive, updateProfile } from "@/server/accounts/profiles"
 import type { Db } from "@/server/db/database"
 import { one } from "@/server/db/rows"
-import { bookings, slots } from "@/server/db/schema/lessons"
-import { profiles, teacherProfiles } from "@/server/db/schema/people"
 import { type Holdings, readEntitlement } from "@/server/paying/entitlement"
 import { takeTickets } from "@/server/paying/ledger"
 import type { PaidPeriod } from "@/server/paying/plans"
 import type { School } from "@/server/school"
-import { TEACHER_BADGE } from "@/server/teachers/queries"
-import { selectBookings } from "./queries"
+import { insertBooking, lockSlots, selectByKey, selectClashes, takeSlots } from "./statements"
 
 type Order = z.output<typeof BOOKING_ROUTES.book.body> & {
   learner_id: string
@@ -25,29 +20,17 @@ type Order = z.output<typeof BOOKING_ROUTES.book.body> & {
 }
 
 async function findRepeat(tx: Db, order: Order): Promise<Booking | undefined> {
-  if (!order.idempotency_key) return undefined
-  const [first] = await selectBookings(tx).where(
-    and(
-      eq(bookings.learner_id, order.learner_id),
-      eq(bookings.idempotency_key, order.idempotency_key),
-    ),
-  )
+  const { learner_id, idempotency_key } = order
+  if (!idempotency_key) return undefined
+  const [first] = await selectByKey(tx, { learner_id, idempotency_key })
   if (first && String([...first.slot_ids].sort()) !== String([...order.slot_ids].sort())) {
     throw new Refusal("key_reused")
   }
   return first
 }
 
-/** Locks the slots in time order, so that two 50-minute requests cannot deadlock. */
 async function lockOpenSlots(tx: Db, order: Order, now: number) {
-  const held = await tx
-    .select({ ...getTableColumns(slots), ...TEACHER_BADGE, active: profiles.active })
-    .from(slots)
-    .innerJoin(profiles, eq(profiles.id, slots.teacher_id))
-    .innerJoin(teacherProfiles, eq(teacherProfiles.profile_id, slots.teacher_id))
-    .where(inArray(slots.id, order.slot_ids))
-    .orderBy(asc(slots.starts_at))
-    .for("no key update", { of: slots })
+  const held = await lockSlots(tx, { slot_ids: order.slot_ids })
   const [first] = held
   if (!first || held.length < new Set(order.slot_ids).size) throw new Refusal("not_found")
   if (!formLesson(held, order.minutes)) throw new Refusal("slots_not_adjacent")
@@ -58,14 +41,9 @@ async function lockOpenSlots(tx: Db, order: Order, now: number) {
 }
 
 /** Comes before payment, so that nobody is sent to buy tickets for a lesson they cannot hold. */
-async function refuseOverlap(tx: Db, learnerId: string, lesson: LessonTime): Promise<void> {
-  const clashing = and(
-    eq(bookings.learner_id, learnerId),
-    inArray(bookings.state, LIVE_STATES),
-    lt(bookings.starts_at, iso(lessonEnd(lesson))),
-    gt(bookings.ends_at, lesson.starts_at),
-  )
-  if (await tx.$count(bookings, clashing)) throw new Refusal("overlap")
+async function refuseOverlap(tx: Db, learner_id: string, lesson: LessonTime): Promise<void> {
+  const span = { learner_id, starts_at: lesson.starts_at, ends_at: iso(lessonEnd(lesson)) }
+  if ((await selectClashes(tx, span)).length > 0) throw new Refusal("overlap")
 }
 
 /** Tickets are never spent where the learner expected the trial or a plan to pay. */
@@ -99,25 +77,22 @@ export function bookLesson(school: School, order: Order): Promise<Booking> {
     const payment = agreePayment(holdings, lesson, order.paid_by)
     const period = payment.paid_by === "plan" ? payment.period : undefined
 
-    const rows = await tx
-      .insert(bookings)
-      .values({
-        ...lesson,
-        learner_id,
-        teacher_id: first.teacher_id,
-        slot_ids,
-        ends_at: iso(lessonEnd(lesson)),
-        material_unit_id,
-        paid_by: payment.paid_by,
-        subscription_id: period?.id,
-        plan_day: period && localDate(lesson.starts_at, period.time_zone),
-        idempotency_key,
-        created_at: iso(now),
-      })
-      .returning()
+    const rows = await insertBooking(tx, {
+      ...lesson,
+      learner_id,
+      teacher_id: first.teacher_id,
+      slot_ids,
+      ends_at: iso(lessonEnd(lesson)),
+      material_unit_id,
+      paid_by: payment.paid_by,
+      subscription_id: period?.id,
+      plan_day: period && localDate(lesson.starts_at, period.time_zone),
+      idempotency_key,
+      created_at: iso(now),
+    })
     const booking = one(rows)
 
-    await tx.update(slots).set({ state: "booked" }).where(inArray(slots.id, slot_ids))
+    await takeSlots(tx, { slot_ids })
     if (payment.paid_by === "trial") await updateProfile(tx, learner_id, { trial_used: true })
     if (payment.paid_by === "ticket") {
       const cause = { learner_id, reason: "booking", booking_id: booking.id } as const

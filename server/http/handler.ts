@@ -12,10 +12,13 @@ type Call<Name extends RouteName> = {
   request: FastifyRequest
 }
 
+/** A Buffer is sent as it is: a picture, or JSON that the handler has written itself. */
+type Reply<Name extends RouteName> = ReplyOf<Name, never> | Buffer
+
 /** The code behind a group of the contract's routes, typed by their schemas. */
 export type Handlers<Group> = {
   [Name in keyof Group & RouteName]: (
     school: School,
     call: Call<Name>,
-  ) => ReplyOf<Name, Buffer> | Promise<ReplyOf<Name, Buffer>>
+  ) => Reply<Name> | Promise<Reply<Name>>
 }

@@ -80,9 +80,9 @@ export function registerRoutes(app: FastifyInstance, school: School): void {
         const { params, query, headers, body } = request
         const user = request.getDecorator<Caller | null>("user")
         const result = await handle(school, { params, query, headers, body, user, request })
-        if (route.reply) return result
-        if (route.access === "anyone") reply.header("cache-control", "max-age=31536000, immutable")
-        reply.type("image/jpeg")
+        reply.type(route.reply ? "application/json; charset=utf-8" : "image/jpeg")
+        const isPublicPicture = !route.reply && route.access === "anyone"
+        if (isPublicPicture) reply.header("cache-control", "max-age=31536000, immutable")
         return result
       },
     })

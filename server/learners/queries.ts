@@ -1,11 +1,18 @@
-import { and, eq, inArray, ne, type SQL, sql } from "drizzle-orm"
+import { and, arrayContains, eq, inArray, ne, type SQL, sql } from "drizzle-orm"
 
 import { halfWidth } from "@/core/contract/fields"
 import type { Learner } from "@/core/contract/learners"
 import type { Db } from "@/server/db/database"
 import { one } from "@/server/db/rows"
 import { bookings } from "@/server/db/schema/lessons"
-import { dedicatedAssignments, type ProfileRow, profiles } from "@/server/db/schema/people"
+import {
+  dedicatedAssignments,
+  foldedName,
+  nameAndAddress,
+  type ProfileRow,
+  piecesOf,
+  profiles,
+} from "@/server/db/schema/people"
 
 /** Support knows every learner. A teacher knows those booked with them or dedicated to them. */
 export function knownTo(db: Db, staff: ProfileRow): SQL | undefined {
@@ -29,9 +36,12 @@ export function knownTo(db: Db, staff: ProfileRow): SQL | undefined {
 export function namedLike(query: string, staff: ProfileRow): SQL | undefined {
   const wanted = halfWidth(query).replaceAll(" ", "")
   if (!wanted) return undefined
-  const name = sql`replace(normalize(${profiles.display_name}, NFKC), ' ', '')`
-  const known = staff.role === "support" ? sql`${name} || ' ' || ${profiles.email}` : name
-  return sql`strpos(lower(${known}), lower(${wanted})) > 0`
+  const part = sql`lower(${wanted})`
+  const isIn = (known: SQL): SQL => sql`strpos(${known}, ${part}) > 0`
+  if (staff.role !== "support") return isIn(foldedName(profiles.display_name))
+  const known = nameAndAddress(profiles)
+  // The second condition follows from the first, but has an index.
+  return and(isIn(known), arrayContains(piecesOf(known), piecesOf(part)))
 }
 
 export function asSeenBy(staff: ProfileRow, learner: ProfileRow): Learner {

@@ -5,7 +5,7 @@ import { Refusal } from "@/core/contract/reasons"
 import { drawTickets, earnsGrace, GRACE_LIFE, TICKET_LIFE } from "@/core/paying/ticket-lots"
 import { iso } from "@/core/time/local-time"
 import { lockProfile } from "@/server/accounts/profiles"
-import type { Db } from "@/server/db/database"
+import { type Blanks, type Db, prepared } from "@/server/db/database"
 import { one } from "@/server/db/rows"
 import { ticketLedger, ticketLots } from "@/server/db/schema/paying"
 import type { School } from "@/server/school"
@@ -15,17 +15,25 @@ type Cause = Omit<typeof ticketLedger.$inferInsert, "id" | "lot_id" | "delta" | 
 
 const NOT_EMPTY = sql`${ticketLots.remaining} > 0`
 
+const appendRow = prepared((tx, row: Blanks<typeof ticketLedger.$inferInsert>) =>
+  tx.insert(ticketLedger).values(row),
+)
+
+const selectLots = prepared((db, held: Blanks<{ by: string; at: string }>) => {
+  const { id, remaining, expires_at, learner_id } = ticketLots
+  return db
+    .select({ id, remaining, expires_at })
+    .from(ticketLots)
+    .where(and(eq(learner_id, held.by), NOT_EMPTY, gt(expires_at, held.at)))
+    .orderBy(asc(expires_at))
+})
+
 export function spendableLots(
   db: Db,
   learnerId: string,
   now: number,
 ): Promise<Entitlement["lots"]> {
-  const { id, remaining, expires_at, learner_id } = ticketLots
-  return db
-    .select({ id, remaining, expires_at })
-    .from(ticketLots)
-    .where(and(eq(learner_id, learnerId), NOT_EMPTY, gt(expires_at, iso(now))))
-    .orderBy(asc(expires_at))
+  return selectLots(db, { by: learnerId, at: iso(now) })
 }
 
 export async function grantTickets(
@@ -42,9 +50,7 @@ export async function grantTickets(
       .values({ learner_id: cause.learner_id, expires_at, grace })
       .returning(),
   )
-  await tx
-    .insert(ticketLedger)
-    .values({ ...cause, lot_id: lot.id, delta: count, created_at: iso(now) })
+  await appendRow(tx, { ...cause, lot_id: lot.id, delta: count, created_at: iso(now) })
 }
 
 export async function takeTickets(
@@ -56,12 +62,9 @@ export async function takeTickets(
 ): Promise<void> {
   const draws = drawTickets(lots, count, now)
   if (!draws) throw new Refusal("too_few_tickets")
-  const created_at = iso(now)
-  await tx
-    .insert(ticketLedger)
-    .values(
-      draws.map((draw) => ({ ...cause, lot_id: draw.lot_id, delta: -draw.count, created_at })),
-    )
+  for (const draw of draws) {
+    await appendRow(tx, { ...cause, lot_id: draw.lot_id, delta: -draw.count, created_at: iso(now) })
+  }
 }
 
 /** Returns each ticket that a booking spent to the lot that it came from. */
@@ -87,9 +90,7 @@ export async function refundTickets(
     if (earnsGrace(lot, now)) {
       await grantTickets(tx, cause, -delta, now)
     } else {
-      await tx
-        .insert(ticketLedger)
-        .values({ ...cause, lot_id: lot.id, delta: -delta, created_at: iso(now) })
+      await appendRow(tx, { ...cause, lot_id: lot.id, delta: -delta, created_at: iso(now) })
     }
   }
 }
@@ -107,9 +108,13 @@ export async function expireTickets({ db, now }: School): Promise<void> {
         .where(and(eq(ticketLots.id, id), lapsed))
         .for("update")
       if (!lot) return
-      await tx
-        .insert(ticketLedger)
-        .values({ learner_id, lot_id: id, delta: -lot.remaining, reason: "expiry", created_at })
+      await appendRow(tx, {
+        learner_id,
+        lot_id: id,
+        delta: -lot.remaining,
+        reason: "expiry",
+        created_at,
+      })
     })
   }
 }

@@ -5,7 +5,7 @@ import { Refusal } from "@/core/contract/reasons"
 import type { PlanCode } from "@/core/paying/catalogue"
 import { periodEnd } from "@/core/paying/plan-period"
 import { addDays, dayStart, iso, localDate } from "@/core/time/local-time"
-import type { Db } from "@/server/db/database"
+import { type Blanks, type Db, prepared } from "@/server/db/database"
 import { subscriptions } from "@/server/db/schema/paying"
 import type { ProfileRow } from "@/server/db/schema/people"
 import type { School } from "@/server/school"
@@ -17,14 +17,18 @@ const USED_DAYS = sql<string[]>`array(
   where subscription_id = subscriptions.id and not refunded order by plan_day
 )`
 
-/** The present period, then any that are already paid for. */
-export async function paidPeriods(db: Db, learnerId: string, now: number): Promise<PaidPeriod[]> {
+const selectPeriods = prepared((db, held: Blanks<{ by: string; at: string }>) => {
   const { id, plan_code, status, period_start, period_end, time_zone } = subscriptions
-  const periods = await db
+  return db
     .select({ id, plan_code, status, period_start, period_end, time_zone, used_days: USED_DAYS })
     .from(subscriptions)
-    .where(and(eq(subscriptions.learner_id, learnerId), gt(subscriptions.ends_at, iso(now))))
+    .where(and(eq(subscriptions.learner_id, held.by), gt(subscriptions.ends_at, held.at)))
     .orderBy(asc(subscriptions.ends_at))
+})
+
+/** The present period, then any that are already paid for. */
+export async function paidPeriods(db: Db, learnerId: string, now: number): Promise<PaidPeriod[]> {
+  const periods = await selectPeriods(db, { by: learnerId, at: iso(now) })
   return periods.map((period) => ({ ...period, used_this_period: period.used_days.length }))
 }
 

@@ -279,9 +279,12 @@ CREATE INDEX "purchases_learner_id_index" ON "purchases" USING btree ("learner_i
 CREATE INDEX "subscriptions_learner_id_ends_at_index" ON "subscriptions" USING btree ("learner_id","ends_at");--> statement-breakpoint
 CREATE INDEX "subscriptions_ends_at_index" ON "subscriptions" USING btree ("ends_at") WHERE status <> 'expired';--> statement-breakpoint
 CREATE INDEX "ticket_ledger_learner_id_created_at_index" ON "ticket_ledger" USING btree ("learner_id","created_at");--> statement-breakpoint
+CREATE INDEX "ticket_ledger_agent_id_index" ON "ticket_ledger" USING btree ("agent_id") WHERE agent_id is not null;--> statement-breakpoint
 CREATE INDEX "ticket_lots_learner_id_index" ON "ticket_lots" USING btree ("learner_id");--> statement-breakpoint
 CREATE INDEX "ticket_lots_expires_at_index" ON "ticket_lots" USING btree ("expires_at") WHERE remaining > 0;--> statement-breakpoint
 CREATE INDEX "dedicated_assignments_teacher_id_index" ON "dedicated_assignments" USING btree ("teacher_id");--> statement-breakpoint
 CREATE INDEX "profiles_role_created_at_id_index" ON "profiles" USING btree ("role","created_at","id");--> statement-breakpoint
+CREATE INDEX "closed_accounts" ON "profiles" USING btree ("id") WHERE not active;--> statement-breakpoint
+CREATE INDEX "profile_search" ON "profiles" USING gin (string_to_array(regexp_replace(lower(replace(normalize("display_name", NFKC), ' ', '')) || ' ' || "email", '.', '\& \& \&', 'g'), ' ')) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "sessions_profile_id_index" ON "sessions" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "decks_owner_id_index" ON "decks" USING btree ("owner_id");

@@ -72,5 +72,9 @@ export const ticketLedger = pgTable(
     note: text(),
     created_at: instant().notNull(),
   },
-  (table) => [index().on(table.learner_id, table.created_at)],
+  (table) => [
+    index().on(table.learner_id, table.created_at),
+    // Erasing anyone looks for them here.
+    index().on(table.agent_id).where(sql`agent_id is not null`),
+  ],
 )

@@ -1,3 +1,4 @@
+import { type SQL, type SQLWrapper, sql } from "drizzle-orm"
 import {
   boolean,
   index,
@@ -16,6 +17,20 @@ import { ROLES } from "@/core/contract/route"
 import { ACCENTS, JLPT_LEVELS } from "@/core/contract/teachers"
 import { bytes, instant, randomId } from "@/server/db/columns"
 
+/** A name without its case, width and spaces, as searches compare it. */
+export function foldedName(name: SQLWrapper): SQL {
+  return sql`lower(replace(normalize(${name}, NFKC), ' ', ''))`
+}
+
+export function nameAndAddress(person: Record<"display_name" | "email", SQLWrapper>): SQL {
+  return sql`${foldedName(person.display_name)} || ' ' || ${person.email}`
+}
+
+/** Each character, and each pair of neighbours. pg_trgm's threes are longer than 山田. */
+export function piecesOf(text: SQL): SQL {
+  return sql`string_to_array(regexp_replace(${text}, '.', '\\& \\& \\&', 'g'), ' ')`
+}
+
 export const profiles = pgTable(
   "profiles",
   {
@@ -33,7 +48,13 @@ export const profiles = pgTable(
     sample: boolean().notNull().default(false),
     created_at: instant().notNull(),
   },
-  (table) => [index().on(table.role, table.created_at, table.id)],
+  (table) => [
+    index().on(table.role, table.created_at, table.id),
+    index("closed_accounts").on(table.id).where(sql`not active`),
+    index("profile_search")
+      .using("gin", piecesOf(nameAndAddress(table)))
+      .with({ fastupdate: false }),
+  ],
 )
 export type ProfileRow = typeof profiles.$inferSelect
 
