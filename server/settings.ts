@@ -2,18 +2,34 @@ import * as z from "zod"
 
 import { OperatorError } from "./operator-error"
 
-const list = z.string().transform((value) => value.split(",").map((item) => item.trim()))
+const list = z.string().transform((value) => value.split(/[\s,]+/).filter(Boolean))
+
+function serviceUrl(schemes: RegExp, example: string): z.ZodString {
+  return z
+    .string()
+    .regex(schemes, { error: `must begin with ${example}`, abort: true })
+    .refine(
+      (url) => URL.canParse(url),
+      "is not a URL. In a password, write / as %2F, # as %23 and ? as %3F",
+    )
+}
+
+const proxy = z.union([z.literal("loopback"), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+  error: "must be loopback, IP addresses or CIDR ranges, separated by commas",
+})
 
 /** What a real school must set. The demo takes each of these too, but needs none. */
 const services = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, "must begin with postgres://"),
+  DATABASE_URL: serviceUrl(/^postgres(ql)?:\/\//, "postgres://"),
   SECRET: z.string().min(32, "must be at least 32 characters"),
-  SMTP_URL: z.string().regex(/^smtps?:\/\//, "must begin with smtp:// or smtps://"),
+  SMTP_URL: serviceUrl(/^smtps?:\/\//, "smtp:// or smtps://"),
   MAIL_FROM: z.string().includes("@", "must be an e-mail address"),
-  TURN_URLS: list.refine(
-    (urls) => urls.every((url) => /^(turns?|stun):\S+$/.test(url)),
-    "must be turn:, turns: or stun: addresses, separated by commas",
-  ),
+  TURN_URLS: list
+    .refine(
+      (urls) => urls.every((url) => /^(turns?|stun):\S+$/.test(url)),
+      "must be turn:, turns: or stun: addresses, separated by commas",
+    )
+    .refine((urls) => urls.some((url) => !url.startsWith("stun:")), "must name a relay"),
   TURN_SECRET: z.string().min(16, "must be at least 16 characters"),
 })
 
@@ -21,7 +37,7 @@ const tuning = z.object({
   HOST: z.string().default("127.0.0.1"),
   PORT: z.coerce.number("must be a port number").int().min(0).max(65_535).default(3000),
   DATA_DIR: z.string().optional(),
-  TRUST_PROXY: list.default(["loopback"]),
+  TRUST_PROXY: list.pipe(z.array(proxy)).default(["loopback"]),
   RATE_LIMIT_FACTOR: z.coerce.number("must be a number").positive().default(1),
   LOG_LEVEL: z.enum(["info", "warn", "error", "silent"]).optional(),
 })
@@ -41,12 +57,14 @@ export function readSettings(
   env: Record<string, string | undefined>,
   need: keyof typeof NEEDS,
 ): Settings {
-  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value))
+  const given = Object.fromEntries(
+    Object.entries(env).flatMap(([name, value]) => (value?.trim() ? [[name, value.trim()]] : [])),
+  )
   const parsed = NEEDS[need].safeParse(given)
   if (parsed.success) return { ...parsed.data, demo: need === "demo" }
   const faults = parsed.error.issues.map(({ path, message }) => {
     const name = String(path[0])
     return `${name} ${name in given ? message : "is not set"}.`
   })
-  throw new OperatorError(faults.join("\n"))
+  throw new OperatorError([...new Set(faults)].join("\n"))
 }

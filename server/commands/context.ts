@@ -1,4 +1,5 @@
 import { readFile } from "node:fs/promises"
+import { parseEnv } from "node:util"
 
 import { seedDemo } from "@/server/demo/seed"
 import { OperatorError } from "@/server/operator-error"
@@ -25,4 +26,10 @@ export function readInput(path: string): Promise<Buffer> {
   return readFile(path).catch((error: Error) => {
     throw new OperatorError(`Cannot read ${path}: ${error.message}`)
   })
+}
+
+/** The file wins over the environment, and one that names no database does not mean the demo. */
+export async function loadSettingsFile(path: string, need: "school" | "database"): Promise<void> {
+  Object.assign(process.env, parseEnv(new TextDecoder().decode(await readInput(path))))
+  readSettings(process.env, need)
 }
