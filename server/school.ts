@@ -14,6 +14,9 @@ import { projectPath } from "./project-path"
 import type { Settings } from "./settings"
 import { createSigner, type Signer } from "./signer"
 
+/** In bytes. The adapter's own limit is one more than PostgreSQL takes. */
+const LONGEST_NOTIFICATION = 7999
+
 /** Everything that a route, a job or a command works with. */
 export interface School {
   settings: Settings
@@ -51,7 +54,9 @@ export async function openSchool(settings: Settings): Promise<School> {
   if (database.eventPool) {
     const errorHandler = (err: Error): void =>
       log.error({ err }, "event not passed between servers")
-    io.adapter(createAdapter(database.eventPool, { errorHandler }))
+    io.adapter(
+      createAdapter(database.eventPool, { errorHandler, payloadThreshold: LONGEST_NOTIFICATION }),
+    )
   }
   // The operator's commands run without SECRET, and sign nothing that outlives them.
   const signer = createSigner(settings.SECRET ?? state.demo_secret ?? randomUUID())

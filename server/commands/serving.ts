@@ -2,6 +2,7 @@ import { existsSync } from "node:fs"
 import { join } from "node:path"
 import type { Command } from "commander"
 
+import { SECOND } from "@/core/time/local-time"
 import {
   SAMPLE_AGENT,
   SAMPLE_LEARNER,
@@ -14,6 +15,8 @@ import { readSettings, type Settings } from "@/server/settings"
 import { demoSettings } from "./context"
 
 const NO_WEB = ["--no-web", "serve the API alone"] as const
+/** How long a stopped server lingers for a sign-in code that is still being mailed. */
+const MAIL_GRACE = 10 * SECOND
 
 function webFolder(): string {
   const folder = projectPath("dist/web")
@@ -24,10 +27,17 @@ function webFolder(): string {
 async function serveUntilSignal(settings: Settings, web: boolean): Promise<string> {
   // Loaded here, so that the managing commands start without the HTTP server.
   const { serve } = await import("@/server/serve")
-  const { url, stop } = await serve(settings, web ? webFolder() : undefined)
+  const { school, url, stop } = await serve(settings, web ? webFolder() : undefined)
+  if (!settings.demo) {
+    // Node's own report would quote the error's message.
+    process.on("uncaughtException", (err) => {
+      school.log.fatal({ err }, "crashed")
+      process.exit(1)
+    })
+  }
   new Promise((signalled) => process.on("SIGINT", signalled).on("SIGTERM", signalled))
     .then(stop)
-    .then(() => process.exit(0))
+    .then(() => setTimeout(() => process.exit(0), MAIL_GRACE).unref())
   return url
 }
 

@@ -1,7 +1,8 @@
-import { drizzle } from "drizzle-orm/node-postgres"
+import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres"
 import { migrate } from "drizzle-orm/node-postgres/migrator"
 import { Pool, type PoolClient } from "pg"
 
+import { SECOND } from "@/core/time/local-time"
 import type { Log } from "@/server/log"
 import { OperatorError } from "@/server/operator-error"
 import type { Database } from "./database"
@@ -9,7 +10,16 @@ import type { Database } from "./database"
 const POOL_SIZE = 16
 
 function createPool(url: string, max: number, log: Log): Pool {
-  const pool = new Pool({ connectionString: url, max, connectionTimeoutMillis: 10_000 })
+  const pool = new Pool({
+    connectionString: url,
+    max,
+    connectionTimeoutMillis: 10 * SECOND,
+    // A server that freezes or loses its network must not keep the others from its rows.
+    idle_in_transaction_session_timeout: 15 * SECOND,
+    // Nor must a server wait for ever on a database that has vanished.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
+  })
   // A connection that breaks without a listener would end the process.
   pool.on("error", () => {})
   pool.on("connect", (client) => {
@@ -45,12 +55,14 @@ export async function connectPostgres(url: string, log: Log): Promise<Database> 
   }
 
   const db = drizzle(pool)
+  // One for each connection, so that its prepared statements outlast a transaction.
+  const drizzles = new WeakMap<PoolClient, NodePgDatabase>()
   // Drizzle's own never returns a connection whose BEGIN failed, which drains the pool.
   db.transaction = async (work, config) => {
     const client = await pool.connect()
-    return drizzle(client)
-      .transaction(work, config)
-      .finally(() => client.release())
+    const own = drizzles.get(client) ?? drizzle(client)
+    drizzles.set(client, own)
+    return own.transaction(work, config).finally(() => client.release())
   }
 
   return {

@@ -1,6 +1,5 @@
 import { parse } from "node:querystring"
 import cors from "@fastify/cors"
-import helmet from "@fastify/helmet"
 import multipart from "@fastify/multipart"
 import rateLimit from "@fastify/rate-limit"
 import swagger from "@fastify/swagger"
@@ -8,10 +7,12 @@ import {
   type FastifyBaseLogger,
   type FastifyInstance,
   type FastifyReply,
+  type FastifyRequest,
   fastify,
   LogController,
 } from "fastify"
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod"
+import helmet from "helmet"
 
 import { REASONS, Refusal } from "@/core/contract/reasons"
 import { CLOCK_HEADER } from "@/core/contract/school"
@@ -34,6 +35,22 @@ function parseQuery(query: string): Record<string, unknown> {
 
 export async function buildApp(school: School, webFolder?: string): Promise<FastifyInstance> {
   const { settings, log } = school
+  const secure = helmet({
+    contentSecurityPolicy: {
+      directives: {
+        "connect-src": ["'self'", "blob:", "data:"],
+        "font-src": ["'self'"],
+        "img-src": ["'self'", "blob:", "data:"],
+        "style-src": ["'self'", "'unsafe-inline'"],
+        "upgrade-insecure-requests": null,
+      },
+    },
+    crossOriginResourcePolicy: { policy: settings.demo ? "cross-origin" : "same-origin" },
+  })
+  const addHeaders = (request: FastifyRequest, reply: FastifyReply, done: () => void): void => {
+    reply.header(CLOCK_HEADER, school.now()).header("cache-control", "no-store")
+    secure(request.raw, reply.raw, done)
+  }
   const refuse = (error: unknown, _request: unknown, reply: FastifyReply): void => {
     const { reason, message } = toRefusal(error, log)
     reply.status(REASONS[reason][0]).send({ reason, message })
@@ -45,7 +62,9 @@ export async function buildApp(school: School, webFolder?: string): Promise<Fast
     trustProxy: settings.TRUST_PROXY,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 120_000,
-    frameworkErrors: refuse,
+    // No hook runs for an address that the router cannot read.
+    frameworkErrors: (error, request, reply) =>
+      addHeaders(request, reply, () => refuse(error, request, reply)),
     clientErrorHandler: refuseUnreadable,
     routerOptions: { querystringParser: parseQuery },
   })
@@ -62,28 +81,13 @@ export async function buildApp(school: School, webFolder?: string): Promise<Fast
     (request, body, done) => parseJson(request, body || "{}", done),
   )
 
-  app.addHook("onRequest", (_request, reply, done) => {
-    reply.header(CLOCK_HEADER, school.now()).header("cache-control", "no-store")
-    done()
-  })
+  app.addHook("onRequest", addHeaders)
   app.addHook("onResponse", ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
     // The route's pattern, since the address itself can hold a search or a name.
     log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) })
     done()
   })
 
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        "connect-src": ["'self'", "blob:", "data:"],
-        "font-src": ["'self'"],
-        "img-src": ["'self'", "blob:", "data:"],
-        "style-src": ["'self'", "'unsafe-inline'"],
-        "upgrade-insecure-requests": null,
-      },
-    },
-    crossOriginResourcePolicy: { policy: settings.demo ? "cross-origin" : "same-origin" },
-  })
   if (settings.demo) {
     const methods = ["GET", "POST", "PUT", "PATCH", "DELETE"]
     await app.register(cors, { origin: LOOPBACK_ORIGIN, methods, exposedHeaders: CLOCK_HEADER })

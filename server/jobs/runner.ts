@@ -50,15 +50,19 @@ export function runJobs(school: School, first?: () => Promise<void>): Promise<vo
 /** Runs the jobs now and every few seconds. Returns what stops them. */
 export async function startJobs(school: School): Promise<() => Promise<void>> {
   await runJobs(school)
-  let busy = false
-  const timer = setInterval(async () => {
-    if (busy) return
-    busy = true
-    await runJobs(school).catch((err) => school.log.error({ err }, "jobs skipped"))
-    busy = false
+  const underWay = new Map<typeof beat, Promise<unknown>>()
+  const timer = setInterval(() => {
+    // A long round is no outage, so the heart beats on beside it.
+    const work = [runJobs, beat].find((task) => !underWay.has(task))
+    if (!work) return
+    const done = work(school).catch((err) => school.log.error({ err }, "jobs skipped"))
+    underWay.set(
+      work,
+      done.finally(() => underWay.delete(work)),
+    )
   }, INTERVAL)
   return async () => {
     clearInterval(timer)
-    await rounds.get(school)
+    await Promise.all([rounds.get(school), ...underWay.values()])
   }
 }

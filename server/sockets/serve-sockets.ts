@@ -59,7 +59,11 @@ function listen(school: School, socket: Socket, user: Caller): void {
 export function serveSockets(school: School, server: Server): void {
   const { io, db, log } = school
   io.attach(server)
+  // One sign-in for each connection, or a stranger could ask the database without limit.
+  const tried = new WeakSet<object>()
   io.use(async (socket, next) => {
+    if (tried.has(socket.conn)) return socket.conn.close()
+    tried.add(socket.conn)
     try {
       const user = await identify(db, socket.handshake.auth.token)
       const open = io.sockets.adapter.rooms.get(peopleAudience(user.id))?.size ?? 0
