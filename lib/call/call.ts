@@ -47,6 +47,8 @@ interface Peer {
 
 const TICK = 2 * SECOND
 const RESTART_AFTER = 7 * SECOND
+/** A lost status would leave a camera that is on again hidden for the rest of the lesson. */
+const REPEAT_AFTER = 20 * SECOND
 const GIVE_UP_AFTER = 60 * SECOND
 
 /**
@@ -62,6 +64,7 @@ export function startCall({ room_id, pass, offers, stream, switches, show }: Cal
   let entering = false
   let everConnected = false
   let troubleSince: number | null = null
+  let announcedAt = 0
   let ended = false
 
   function phase(): CallView["phase"] {
@@ -83,9 +86,11 @@ export function startCall({ room_id, pass, offers, stream, switches, show }: Cal
     realtime.send("room_signal", { room_id, from: call_id, to, body }).catch(() => {})
   }
 
-  function announce(): void {
+  /** A status for nobody in particular asks whoever is there for theirs. */
+  function announce(to?: null): void {
     const { camera, microphone } = switches()
-    send({ type: "status", camera, microphone, linked: peer?.link.isUp() ?? false })
+    announcedAt = Date.now()
+    send({ type: "status", camera, microphone, linked: peer?.link.isUp() ?? false }, to)
   }
 
   function offerIfDue(): void {
@@ -142,7 +147,7 @@ export function startCall({ room_id, pass, offers, stream, switches, show }: Cal
       })
       seat = "held"
       show({ page })
-      announce()
+      announce(null)
     } catch (error) {
       if (!isUnanswered(error)) end(reasonOf(error) === "replaced" ? "replaced" : "lost")
     }
@@ -162,7 +167,7 @@ export function startCall({ room_id, pass, offers, stream, switches, show }: Cal
   const timer = setInterval(() => {
     if (troubleSince !== null && Date.now() - troubleSince >= GIVE_UP_AFTER) return end("lost")
     if (seat !== "held") enter()
-    else if (phase() !== "connected") announce()
+    else if (phase() !== "connected" || Date.now() - announcedAt >= REPEAT_AFTER) announce()
     offerIfDue()
   }, TICK)
 
@@ -189,7 +194,7 @@ export function startCall({ room_id, pass, offers, stream, switches, show }: Cal
   report()
   enter()
   return {
-    announce,
+    announce: () => announce(),
     sendVideo: (track) => peer?.link.sendVideo(track),
     hangUp() {
       end()
