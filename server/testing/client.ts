@@ -2,14 +2,7 @@ import { randomUUID } from "node:crypto"
 import { io } from "socket.io-client"
 import { onTestFinished, vi } from "vitest"
 
-class Refused extends Error {
-  reason: string
-
-  constructor(status: number | "socket", { reason, message }: Record<string, string>) {
-    super(`${status} ${reason}: ${message}`)
-    this.reason = reason
-  }
-}
+import { Refused, requestsTo } from "./requests"
 
 /** "ok", or the reason that a request was refused for. */
 export function outcome(request: Promise<unknown>): Promise<string> {
@@ -48,6 +41,7 @@ async function openSocket(url: string, token?: string) {
   socket.onAny((name, payload) => events.push({ name, payload }))
   await new Promise<void>((resolve, reject) => {
     socket.on("connect", resolve)
+    socket.on("disconnect", (reason) => reject(new Error(reason)))
     socket.on("connect_error", (error) => reject(new Refused("socket", { reason: error.message })))
   })
 
@@ -74,37 +68,7 @@ async function openSocket(url: string, token?: string) {
   }
 }
 
-/** One device. A request gives the reply's body, or throws "STATUS reason: message". */
+/** One device, with its requests and its sockets. */
 export function deviceAt(server: { url: string }, token?: string) {
-  async function send(method: string, path: string, body?: unknown, headers = {}) {
-    const isJson = body !== undefined && !(body instanceof FormData)
-    const reply = await fetch(server.url + path, {
-      method,
-      body: isJson ? JSON.stringify(body) : (body as FormData),
-      headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(isJson && { "content-type": "application/json" }),
-        ...headers,
-      },
-    })
-    if (!reply.ok) throw new Refused(reply.status, await reply.json())
-    const isPicture = reply.headers.get("content-type") === "image/jpeg"
-    return isPicture ? Buffer.from(await reply.arrayBuffer()) : reply.json()
-  }
-
-  return {
-    token,
-    send,
-    get: (path: string) => send("GET", path),
-    post: (path: string, body: unknown = {}, headers = {}) => send("POST", path, body, headers),
-    put: (path: string, body: unknown = {}) => send("PUT", path, body),
-    patch: (path: string, body: unknown) => send("PATCH", path, body),
-    delete: (path: string) => send("DELETE", path),
-    async upload(bytes: Buffer): Promise<string> {
-      const form = new FormData()
-      form.set("photo", new Blob([bytes], { type: "image/jpeg" }), "photo.jpg")
-      return (await send("POST", "/photos", form)).photo_url
-    },
-    connect: (to = server) => openSocket(to.url, token),
-  }
+  return { ...requestsTo(server, token), connect: (to = server) => openSocket(to.url, token) }
 }
