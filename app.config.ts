@@ -22,6 +22,10 @@ const config: ExpoConfig = {
     package: APP_ID,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: "./assets/icon-mark.png", backgroundColor: BRAND },
+    permissions: [
+      "android.permission.BLUETOOTH_CONNECT",
+      "android.permission.SCHEDULE_EXACT_ALARM",
+    ],
     blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
   },
   web: { output: "single", lang: "ja", favicon: "./assets/icon.png" },

@@ -20,7 +20,7 @@ export default function AskScreen(): ReactNode {
 
   async function ask(text: string): Promise<void> {
     const id = idOf(text)
-    await api("ask", { body: { id, text, photo_url: attachment.photo?.photo_url } })
+    await api("ask", { body: { id, text, photo_url: attachment.photoUrl } })
     router.replace(`/threads/${id}`)
   }
 

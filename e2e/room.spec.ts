@@ -107,6 +107,19 @@ test("a second device replaces the first, and either person can leave and rejoin
   await expectGrowing(second, "frames")
 })
 
+test("going back during a call asks first, and the call goes on", async ({ open, school }) => {
+  const { app, teacher } = await inLesson(open, school)
+  await teacher.page.evaluate(() => history.back())
+  await teacher.press("Not now")
+  await expect(teacher.page).toHaveURL(/\/room\//)
+  await expectGrowing(app, "frames")
+
+  await teacher.press("Leave")
+  await teacher.press("Yes, leave")
+  await teacher.press("Back to Home")
+  await expect(teacher.page).toHaveURL(/\/app\/?$/)
+})
+
 test("nobody enters without a microphone", async ({ open, school }) => {
   const { learner, booking } = await bookedNow(school)
   const app = await open(learner, "/", { permissions: ["camera"] })

@@ -1,11 +1,11 @@
 import { useState } from "react"
 import { useMutation } from "@tanstack/react-query"
 
-import { type AttachedPhoto, attachPhoto } from "@/lib/chat/photos"
+import { attachPhoto } from "@/lib/chat/photos"
 import { showFailure } from "@/stores/toast"
 
 export interface Attachment {
-  photo: AttachedPhoto | null
+  photoUrl: string | undefined
   busy: boolean
   choose(): void
   remove(): void
@@ -13,11 +13,16 @@ export interface Attachment {
 
 /** The photo that waits to go with a message. */
 export function useAttachment(): Attachment {
-  const [photo, setPhoto] = useState<AttachedPhoto | null>(null)
+  const [photoUrl, setPhoto] = useState<string>()
   const attach = useMutation({
     mutationFn: attachPhoto,
     onSuccess: (chosen) => chosen && setPhoto(chosen),
     onError: showFailure,
   })
-  return { photo, busy: attach.isPending, choose: attach.mutate, remove: () => setPhoto(null) }
+  return {
+    photoUrl,
+    busy: attach.isPending,
+    choose: attach.mutate,
+    remove: () => setPhoto(undefined),
+  }
 }

@@ -6,7 +6,7 @@ import { useProfile } from "./useProfile"
 
 /** Times and days in the app's language and the profile's zone. */
 export function useFormats(): Formats {
-  const { t, i18n } = useTranslation()
+  const { t } = useTranslation()
   const { time_zone } = useProfile()
-  return useMemo(() => createFormats(t, i18n.language, time_zone), [t, i18n.language, time_zone])
+  return useMemo(() => createFormats(t, time_zone), [t, time_zone])
 }

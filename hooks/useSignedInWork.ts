@@ -1,4 +1,4 @@
-import { useEffect } from "react"
+import { useEffect, useRef } from "react"
 import { onlineManager } from "@tanstack/react-query"
 import { useCalendars } from "expo-localization"
 
@@ -14,7 +14,6 @@ import { usePreferences } from "@/stores/preferences"
 import { adoptProfile } from "@/stores/session"
 import { useApi } from "./useApi"
 import { useOfflineCopies } from "./useOfflineCopies"
-import { useOnline } from "./useOnline"
 import { useProfile } from "./useProfile"
 import { useUpcomingLessons } from "./useUpcomingLessons"
 
@@ -48,14 +47,17 @@ function useFreshProfile(): void {
   useEffect(() => data && adoptProfile(data), [data])
 
   const time_zone = useCalendars()[0].timeZone
-  const online = useOnline()
+  // Once for each zone of this device, or two devices in different zones would take turns forever.
+  const followed = useRef<string>(undefined)
   useEffect(() => {
-    if (!time_zone || !online) return
+    if (!data || !time_zone || followed.current === time_zone) return
+    followed.current = time_zone
+    if (data.time_zone === time_zone) return
     api("editAccount", { body: { time_zone } }).then(
       () => refresh(),
       () => {},
     )
-  }, [time_zone, online])
+  }, [time_zone, data])
 }
 
 function useReminders(): void {

@@ -12,14 +12,14 @@ import { useApi } from "@/hooks/useApi"
 import { useProfile } from "@/hooks/useProfile"
 import { useRouteId } from "@/hooks/useRouteId"
 import { api } from "@/lib/api/client"
+import { reasonOf } from "@/lib/api/failure"
 
 export default function ThreadScreen(): ReactNode {
   const { t } = useTranslation()
   const { role } = useProfile()
   const request = useRouteId()
-  const query = useApi("thread", request)
+  const { data, error, refetch } = useApi("thread", request)
   const [closing, setClosing] = useState(false)
-  const { data } = query
   const other = role === "learner" ? data?.assignee_name : data?.learner_name
 
   const actions = (
@@ -43,8 +43,8 @@ export default function ThreadScreen(): ReactNode {
   )
   return (
     <Screen title={other ?? t(`chat.${role}`)} action={actions} layout="fill">
-      <Loaded query={query} shape="rows">
-        {(thread) => <ThreadChat thread={thread} />}
+      <Loaded query={{ data, error: data ? null : error, refetch }} shape="rows">
+        {(thread) => <ThreadChat thread={thread} withdrawn={reasonOf(error) === "not_found"} />}
       </Loaded>
       {closing && (
         <ConfirmSheet

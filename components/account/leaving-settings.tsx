@@ -25,7 +25,9 @@ export function LeavingSettings(): ReactNode {
   const learns = useProfile().role === "learner"
   const held = useApi("entitlement", {}, { enabled: learns }).data
   const plan = held?.renewals.at(-1) ?? held?.plan
-  const unsent = useStore(studyOutbox.items).length + useStore(messageOutbox.items).length
+  const unsent = [...useStore(studyOutbox.items), ...useStore(messageOutbox.items)].some(
+    (item) => !item.refused,
+  )
 
   return (
     <>
@@ -50,7 +52,7 @@ export function LeavingSettings(): ReactNode {
         {(sheet) => (
           <ConfirmSheet
             {...sheet}
-            message={t(unsent > 0 ? "account.signOutUnsent" : "account.signOutHint")}
+            message={t(unsent ? "account.signOutUnsent" : "account.signOutHint")}
             action={sheet.title}
             onConfirm={signOut}
           />

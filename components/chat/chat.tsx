@@ -12,7 +12,8 @@ import { Transcript } from "./transcript"
 interface ChatProps {
   conversation: LiveConversation
   empty: string
-  closed?: boolean
+  /** Why nothing more can be written, if so. */
+  closed?: string
 }
 
 /** The one chat of the lesson room, Q&A, dedicated and support threads. */
@@ -53,7 +54,7 @@ export function Chat({ conversation, empty, closed }: ChatProps): ReactNode {
       </ScrollView>
       {closed ? (
         <Text variant="secondary" className="bg-muted p-4 text-center">
-          {t("reason.thread_closed")}
+          {closed}
         </Text>
       ) : (
         <Composer channel={conversation.channel} />

@@ -26,11 +26,11 @@ export function Composer({ channel }: ComposerProps): ReactNode {
   const attachment = useAttachment()
   const text = typed.text.trim().normalize()
   const tooLong = text.length > MAX_MESSAGE_LENGTH
-  const sendable = !tooLong && !attachment.busy && Boolean(text || attachment.photo)
+  const sendable = !tooLong && !attachment.busy && Boolean(text || attachment.photoUrl)
 
   function send(): void {
     if (!sendable) return
-    messageOutbox.add({ id: randomUUID(), channel, text, photo_url: attachment.photo?.photo_url })
+    messageOutbox.add({ id: randomUUID(), channel, text, photo_url: attachment.photoUrl })
     writeDraft(channel, undefined)
     typed.replace("")
     attachment.remove()
@@ -55,12 +55,11 @@ export function Composer({ channel }: ComposerProps): ReactNode {
           onPress={attachment.choose}
         />
         <Input
-          key={typed.revision}
+          revision={typed.revision}
           multiline
           label={t("chat.message")}
           placeholder={t("chat.message")}
-          defaultValue={typed.seed}
-          autoFocus={typed.revision > 0}
+          defaultValue={typed.text}
           onKeyPress={sendOnEnter}
           onChangeText={(next) => {
             typed.type(next)

@@ -9,11 +9,12 @@ import { fetchPhoto } from "@/lib/chat/photos"
 
 interface MessagePhotoProps {
   url: string
+  height?: number
 }
 
-export function MessagePhoto({ url }: MessagePhotoProps): ReactNode {
+export function MessagePhoto({ url, height = 160 }: MessagePhotoProps): ReactNode {
   const { t } = useTranslation()
-  const { height } = useWindowDimensions()
+  const window = useWindowDimensions()
   const [enlarged, setEnlarged] = useState(false)
   const photo = useQuery({
     queryKey: ["photo", url],
@@ -34,15 +35,16 @@ export function MessagePhoto({ url }: MessagePhotoProps): ReactNode {
         role="button"
         aria-label={t(photo.error ? "common.retry" : "chat.enlarge")}
         onPress={() => (photo.data ? setEnlarged(true) : photo.refetch())}
-        className="h-40 w-52 items-center justify-center overflow-hidden rounded-lg bg-muted active:opacity-80"
+        style={{ height, width: height * 1.3 }}
+        className="items-center justify-center overflow-hidden rounded-lg bg-muted active:opacity-80"
       >
-        {photo.isSuccess && picture(160)}
+        {photo.isSuccess && picture(height)}
         {photo.isPending && <ActivityIndicator aria-hidden />}
         {photo.isError && <Icon name="RotateCcw" />}
       </Pressable>
       {enlarged && (
         <Sheet title={t("chat.photo")} onClose={() => setEnlarged(false)}>
-          {picture(height * 0.7)}
+          {picture(window.height * 0.7)}
         </Sheet>
       )}
     </>

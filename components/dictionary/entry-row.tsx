@@ -16,6 +16,7 @@ interface EntryRowProps {
 export function EntryRow({ entry, onOpen }: EntryRowProps): ReactNode {
   const { t } = useTranslation()
   const sense = entry.senses[entry.sense_index ?? 0]
+  const meanings = [sense, ...entry.senses.filter((other) => other !== sense)].map((one) => one?.ja)
   const level = (
     <View className="h-12 w-12 items-center justify-center rounded-lg bg-purple">
       <Text variant="label" maxFontSizeMultiplier={1.3} className="text-white">
@@ -33,7 +34,7 @@ export function EntryRow({ entry, onOpen }: EntryRowProps): ReactNode {
     <Row
       leading={level}
       title={entry.vi}
-      subtitle={sense?.ja}
+      subtitle={meanings.join(" ／ ")}
       trailing={badge}
       onPress={() => onOpen(entry.id)}
     >

@@ -33,11 +33,7 @@ export function LookupSheet({ tap }: LookupSheetProps): ReactNode {
   const id = trail.at(-1)
   const entry = useApi("entry", { params: { id: id ?? "" } }, { enabled: id !== undefined })
   const open = (next: string): void => setTrail([...trail, next])
-
-  function back(): void {
-    setTrail(trail.slice(0, -1))
-    typed.replace(typed.text)
-  }
+  const back = (): void => setTrail(trail.slice(0, -1))
 
   const search = (
     <View className="-m-4">

@@ -31,9 +31,12 @@ export function NextLesson({ booking }: NextLessonProps): ReactNode {
         className="gap-3 active:opacity-80"
       >
         <View>
-          <Text variant="label" className="text-white">
-            {t("home.nextLesson")}
-          </Text>
+          <View className="flex-row items-center justify-between">
+            <Text variant="label" className="text-white">
+              {t("home.nextLesson")}
+            </Text>
+            <Icon name="ChevronRight" colour="white" />
+          </View>
           <Text variant="greeting" className="text-white">
             {wait > 0 ? t("home.startsIn", { span: formats.span(wait) }) : t("home.started")}
           </Text>
@@ -48,7 +51,6 @@ export function NextLesson({ booking }: NextLessonProps): ReactNode {
               {partner.name}
             </Text>
           </View>
-          <Icon name="ChevronRight" colour="white" />
         </View>
       </Pressable>
       <JoinButton booking={booking} variant="onAccent" />

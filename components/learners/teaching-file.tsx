@@ -57,6 +57,7 @@ export function TeachingFile({ learner: { id, notes, dedicated } }: TeachingFile
       )}
       <Card>
         <TextForm
+          key={notes}
           label={t("staff.notes")}
           hint={t("staff.notesHint")}
           rule={ROUTES.writeLearnerNotes.body.shape.notes}

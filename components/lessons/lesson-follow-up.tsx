@@ -26,6 +26,7 @@ export function LessonFollowUp({ booking }: LessonFollowUpProps): ReactNode {
     return (
       <Card>
         <TextForm
+          key={note}
           label={t("lessons.note")}
           hint={t("lessons.noteHint")}
           rule={ROUTES.writeLessonNote.body.shape.teacher_note}

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from "react"
+import { type ReactNode, useState } from "react"
 import { useWindowDimensions, View } from "react-native"
 import { useTranslation } from "react-i18next"
 
@@ -9,7 +9,7 @@ import { Screen } from "@/components/ui/screen"
 import { Chat } from "@/components/chat/chat"
 import { useConversation } from "@/hooks/useConversation"
 import { useKeyboardOpen } from "@/hooks/useKeyboardOpen"
-import { onDismissKey } from "@/lib/device/dismiss-key"
+import { useLeaveGuard } from "@/hooks/useLeaveGuard"
 import { classNames } from "@/lib/theme/class-names"
 import { openLookup } from "@/stores/lookup"
 import { DeviceControls } from "./device-controls"
@@ -34,7 +34,7 @@ export function LiveLesson({ booking, room, onLeave }: LiveLessonProps): ReactNo
   const conversation = useConversation(booking.room_id)
   const [pane, setPane] = useState({ chat: false, read: 0 })
   const [leaving, setLeaving] = useState(false)
-  useEffect(() => onDismissKey(() => setLeaving(true)), [])
+  useLeaveGuard(() => setLeaving(true))
 
   const said = conversation.data?.at(-1)?.position ?? 0
   const unread = pane.chat ? 0 : said - pane.read

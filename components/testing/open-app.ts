@@ -7,8 +7,9 @@ import { freshStore, store } from "@/lib/stand-ins/store"
 import { usePreferences } from "@/stores/preferences"
 import { beginSession, endSession } from "@/stores/session"
 
+afterEach(() => act(endSession))
+
 beforeEach(() => {
-  endSession()
   Object.assign(store, freshStore())
   Object.assign(permissions, { camera: true, microphone: true })
   usePreferences.setState({ language: "en" })

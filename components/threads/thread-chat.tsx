@@ -9,11 +9,14 @@ import { refresh } from "@/lib/api/queries"
 
 interface ThreadChatProps {
   thread: Thread
+  /** It was readable when opened, and no longer is. A reply that came too late stays in view. */
+  withdrawn?: boolean
 }
 
 /** A thread's chat, which marks what it shows as read. */
 export function ThreadChat({
   thread: { id, kind, state, chat_channel_id },
+  withdrawn,
 }: ThreadChatProps): ReactNode {
   const { t } = useTranslation()
   const conversation = useConversation(chat_channel_id)
@@ -25,10 +28,13 @@ export function ThreadChat({
       () => {},
     )
   }, [id, position])
+
+  let closed = state === "closed" ? t("reason.thread_closed") : undefined
+  if (withdrawn) closed = t("chat.withdrawn")
   return (
     <Chat
       conversation={conversation}
-      closed={state === "closed"}
+      closed={closed}
       empty={t(kind === "support" ? "chat.supportIntro" : "chat.dedicatedIntro")}
     />
   )

@@ -25,8 +25,9 @@ function onDevice(date: string): Date {
 export function DateInput({ label, value, min, max, onChange }: DateInputProps): ReactNode {
   const { t, i18n } = useTranslation()
   const formats = useFormats()
-  const [open, setOpen] = useState(false)
-  const close = (): void => setOpen(false)
+  // Kept as it was when opened: on Android, new props would reset the day being chosen.
+  const [opened, setOpened] = useState<ReactNode>(null)
+  const close = (): void => setOpened(null)
   const isInline = Platform.OS === "ios"
   const picker = (
     <DateTimePicker
@@ -53,16 +54,16 @@ export function DateInput({ label, value, min, max, onChange }: DateInputProps):
         onPress={() => {
           // iOS reports no tap on the day that it already shows as chosen.
           if (isInline && !value) onChange(min)
-          setOpen(true)
+          setOpened(picker)
         }}
       />
-      {open &&
+      {opened &&
         (isInline ? (
           <Sheet title={label} onClose={close}>
-            {picker}
+            {opened}
           </Sheet>
         ) : (
-          picker
+          opened
         ))}
     </>
   )

@@ -1,5 +1,5 @@
-import { createContext, type ReactNode, use } from "react"
-import { TextInput, type TextInputProps } from "react-native"
+import { createContext, type ReactNode, use, useEffect, useRef, useState } from "react"
+import { Platform, TextInput, type TextInputProps } from "react-native"
 
 import { useTheme } from "@/hooks/useTheme"
 import { fontOf } from "@/lib/theme/fonts"
@@ -12,15 +12,47 @@ export const InsideSheet = createContext(false)
 export interface InputProps extends Omit<TextInputProps, "value" | "maxLength" | "className"> {
   label: string
   look?: "outlined" | "invalid" | "bare"
+  /** When this changes, the field takes `defaultValue` as its text, and the focus. */
+  revision?: number
 }
 
-export function Input({ label, look = "outlined", style, ...props }: InputProps): ReactNode {
-  const { colours } = useTheme()
-  const Field = use(InsideSheet) ? SheetInput : TextInput
+export function Input({
+  label,
+  look = "outlined",
+  revision,
+  defaultValue = "",
+  onChangeText,
+  style,
+  ...props
+}: InputProps): ReactNode {
+  const { colours, scheme } = useTheme()
+  const Field = (use(InsideSheet) ? SheetInput : TextInput) as typeof TextInput
+  const field = useRef<TextInput>(null)
+  const latest = useRef(defaultValue)
+  const [given, give] = useState({ revision, scheme, text: defaultValue, replacing: false })
+  if (given.revision !== revision) give({ revision, scheme, text: defaultValue, replacing: true })
+  // A phone shows the default text again when its colour changes.
+  else if (given.scheme !== scheme) give({ ...given, scheme, text: latest.current })
+
+  useEffect(() => {
+    if (!given.replacing || !field.current) return
+    latest.current = given.text
+    if (Platform.OS === "web") Object.assign(field.current, { value: given.text })
+    field.current.focus()
+    give((now) => (now === given ? { ...given, replacing: false } : now))
+  }, [given])
+
   const borderColor = look === "invalid" ? colours["red-ink"] : colours.line
   return (
     <Field
+      ref={field}
       aria-label={label}
+      defaultValue={given.text}
+      value={given.replacing && Platform.OS !== "web" ? given.text : undefined}
+      onChangeText={(text) => {
+        latest.current = text
+        onChangeText?.(text)
+      }}
       placeholderTextColor={colours["muted-ink"]}
       style={[
         fontOf("ja"),

@@ -5,7 +5,7 @@ import { classNames } from "@/lib/theme/class-names"
 import { Icon } from "./icon"
 import { Text } from "./text"
 
-export interface RowProps {
+interface RowProps {
   title: string
   subtitle?: string
   leading?: ReactNode
@@ -50,14 +50,14 @@ export function Row({
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="secondary" numberOfLines={3}>
+          <Text variant="secondary" numberOfLines={2}>
             {subtitle}
           </Text>
         )}
         {children}
       </View>
       {trailing}
-      {onPress && !ticks && !action && <Icon name="ChevronRight" colour="muted-ink" />}
+      {onPress && !ticks && !action && !trailing && <Icon name="ChevronRight" colour="muted-ink" />}
     </>
   )
   return (

@@ -29,6 +29,7 @@ function Page({ children }: Pick<ScreenProps, "children">): ReactNode {
   }
   return (
     <ScrollView
+      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="w-full max-w-page grow gap-4 self-center p-4"
       refreshControl={
@@ -54,7 +55,11 @@ export function Screen({
   const online = useOnline()
   const column = classNames("w-full self-center", layout !== "wide" && "max-w-page")
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={layout !== "page" || Platform.OS !== "ios"}
+      style={{ flex: 1 }}
+    >
       <SafeAreaView role="main" style={{ flex: 1 }}>
         {!online && <Strip text={t("reason.offline")} />}
         {title !== undefined && (

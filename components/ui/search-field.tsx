@@ -20,14 +20,14 @@ export function SearchField({ label, typed, autoFocus, onSubmit }: SearchFieldPr
     <View className="flex-row items-center gap-2 rounded-lg bg-muted pl-3">
       <Icon name="Search" colour="muted-ink" />
       <Input
-        key={typed.revision}
+        revision={typed.revision}
         look="bare"
         label={label}
         placeholder={label}
-        defaultValue={typed.seed}
+        defaultValue={typed.text}
         onChangeText={typed.type}
         onSubmitEditing={onSubmit}
-        autoFocus={autoFocus || typed.revision > 0}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         spellCheck={false}
         autoCorrect={false}

@@ -1,6 +1,11 @@
 import { type ReactNode, useEffect, useEffectEvent, useRef } from "react"
-import { Pressable, useWindowDimensions, View } from "react-native"
-import { BottomSheetModal, BottomSheetScrollView, useBottomSheet } from "@gorhom/bottom-sheet"
+import { Keyboard, Platform, useWindowDimensions, View } from "react-native"
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from "@gorhom/bottom-sheet"
 import { useTranslation } from "react-i18next"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
@@ -11,8 +16,15 @@ import { InsideSheet } from "./input"
 import { Text } from "./text"
 
 const WIDEST = 560
+/** The library would announce its frame and backdrop, in English, as controls. */
+const UNSPOKEN = {
+  accessible: false,
+  accessibilityRole: null,
+  accessibilityLabel: null,
+  accessibilityHint: null,
+}
 
-export interface SheetProps {
+interface SheetProps {
   title: string
   onClose(): void
   /** A fixed share of the screen's height, for content that keeps changing size. */
@@ -22,17 +34,14 @@ export interface SheetProps {
   children: ReactNode
 }
 
-function Backdrop(): ReactNode {
-  const { close } = useBottomSheet()
-  return (
-    <Pressable
-      aria-hidden
-      focusable={false}
-      tabIndex={-1}
-      onPress={() => close()}
-      className="absolute inset-0 bg-scrim opacity-75"
-    />
-  )
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return <BottomSheetBackdrop {...props} {...UNSPOKEN} appearsOnIndex={0} disappearsOnIndex={-1} />
+}
+
+/** In a browser, brings the keyboard's focus into the sheet, unless a field there has taken it. */
+function takeFocus(dialog: unknown): void {
+  if (Platform.OS !== "web" || !(dialog instanceof HTMLElement)) return
+  if (!dialog.contains(document.activeElement)) dialog.focus({ preventScroll: true })
 }
 
 /** Open for as long as it is rendered. */
@@ -44,6 +53,7 @@ export function Sheet({ title, onClose, share, page, children }: SheetProps): Re
   const modal = useRef<BottomSheetModal>(null)
   const close = useEffectEvent(onClose)
   useEffect(() => {
+    Keyboard.dismiss()
     modal.current?.present()
     return onDismissKey(close)
   }, [])
@@ -53,9 +63,7 @@ export function Sheet({ title, onClose, share, page, children }: SheetProps): Re
       ref={modal}
       // It also reports the closing that follows an unmount, when another sheet may be open.
       onDismiss={() => modal.current && onClose()}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
+      {...UNSPOKEN}
       stackBehavior="push"
       enableDynamicSizing={!share}
       snapPoints={share ? [`${share * 100}%`] : undefined}
@@ -69,13 +77,22 @@ export function Sheet({ title, onClose, share, page, children }: SheetProps): Re
         overflow: "hidden",
         borderTopLeftRadius: 16,
         borderTopRightRadius: 16,
-        borderTopWidth: 1,
+        borderWidth: 1,
+        borderBottomWidth: 0,
         borderColor: colours.line,
         backgroundColor: colours.page,
       }}
     >
       <BottomSheetScrollView key={page} keyboardShouldPersistTaps="handled">
-        <View role="dialog" aria-modal aria-label={title} style={{ paddingBottom: insets.bottom }}>
+        <View
+          ref={takeFocus}
+          tabIndex={-1}
+          className="web:outline-none"
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={{ paddingBottom: insets.bottom }}
+        >
           <View className="flex-row items-center border-b border-line py-2 pr-2 pl-4">
             <Text variant="title" role="heading" aria-level={2} className="flex-1">
               {title}

@@ -18,7 +18,7 @@ const VARIANTS = {
   display: { bold: true, look: "text-3xl leading-[44px]" },
 }
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS
 }
 

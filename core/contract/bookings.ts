@@ -6,7 +6,7 @@ import { PAYERS } from "@/core/paying/payment"
 import { byId, id, next, optionalText, paging, text, timestamp } from "./fields"
 import type { Routes } from "./route"
 
-export const SEATS = ["learner", "teacher"] as const
+const SEATS = ["learner", "teacher"] as const
 
 export const bookingSchema = z.object({
   id,

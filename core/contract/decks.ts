@@ -7,7 +7,7 @@ import type { Routes } from "./route"
 
 export const MAX_DECKS = 100
 export const MAX_CARDS = 500
-export const deckNameSchema = z.object({ name: text(60) })
+const deckNameSchema = z.object({ name: text(60) })
 
 const cardSchema = z.object({
   id,

@@ -46,9 +46,8 @@ const ledgerRowSchema = z.object({
   agent_name: z.string().nullable(),
   created_at: timestamp,
 })
-export type LedgerRow = z.infer<typeof ledgerRowSchema>
 
-export const ticketDelta = z
+const ticketDelta = z
   .number(FIELD_ERRORS.tickets)
   .refine(
     (delta) => Number.isInteger(delta) && delta !== 0 && Math.abs(delta) <= 100,

@@ -8,7 +8,7 @@ type Form = "any" | "ichidan" | "verb" | "adjective" | "noun" | "polite" | Stem
 type Stem = "nai" | "masu" | "te" | "ba" | "you"
 type Rule = [ending: string, replacement: string, from: Form, to: Form]
 
-export interface Deinflection {
+interface Deinflection {
   text: string
   /** A verb or i-adjective, whose last kana is written out; otherwise a noun or na-adjective. */
   conjugates: boolean

@@ -1,6 +1,6 @@
 import type { LessonLength } from "@/core/lessons/timing"
 
-export const PACK_CODES = ["tickets4", "tickets9", "tickets14"] as const
+const PACK_CODES = ["tickets4", "tickets9", "tickets14"] as const
 export const PLAN_CODES = [
   "daily25",
   "daily50",

@@ -2,7 +2,7 @@ import { addDays } from "@/core/time/local-time"
 
 export const GRADES = ["know", "again"] as const
 export type Grade = (typeof GRADES)[number]
-export const LAST_BOX = 5
+const LAST_BOX = 5
 
 interface Placement {
   box: number

@@ -1,4 +1,4 @@
-import { DateTime } from "luxon"
+import { DateTime, Info } from "luxon"
 
 export const SECOND = 1000
 export const MINUTE = 60 * SECOND
@@ -16,8 +16,14 @@ export function iso(at: Instant): string {
   return new Date(at).toISOString()
 }
 
+/** A profile may hold a browser's old name for a zone, which iOS does not know. */
+function knownZone(zone: string): string {
+  const name = zone === "Asia/Saigon" ? "Asia/Ho_Chi_Minh" : zone
+  return Info.normalizeZone(name).isValid ? name : "system"
+}
+
 export function inZone(at: Instant, zone: string): DateTime {
-  return DateTime.fromMillis(millis(at), { zone, locale: "en-US" })
+  return DateTime.fromMillis(millis(at), { zone: knownZone(zone), locale: "en-US" })
 }
 
 /** The calendar day, as YYYY-MM-DD, on which an instant falls in a zone. */
@@ -26,7 +32,7 @@ export function localDate(at: Instant, zone: string): string {
 }
 
 export function dayStart(date: string, zone: string): number {
-  return DateTime.fromISO(date, { zone }).toMillis()
+  return DateTime.fromISO(date, { zone: knownZone(zone) }).toMillis()
 }
 
 export function addDays(date: string, days: number): string {

@@ -2,7 +2,7 @@
 import { parseSyllable } from "./syllable"
 import { TONES, type Tone, withTone } from "./tones"
 
-export type InputMethod = "telex" | "vni"
+type InputMethod = "telex" | "vni"
 
 /** What a syllable's keys ask for. People press them in any order, so the order is not kept. */
 interface Keys {

@@ -9,7 +9,7 @@ export interface Contour {
   glottalStop?: "middle" | "end"
 }
 
-export interface ToneFacts extends Record<Dialect, Contour> {
+interface ToneFacts extends Record<Dialect, Contour> {
   name: string
   /** The combining character; the level tone has none. */
   mark: string

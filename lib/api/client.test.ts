@@ -26,6 +26,15 @@ test("retries a slow request once", async () => {
   expect(await answer).toEqual({ tickets: 4 })
 })
 
+test("signs in when a repeated sign-up finds the account that the first one made", async () => {
+  fetch
+    .mockRejectedValueOnce(new Error("lost"))
+    .mockResolvedValueOnce(reply({ reason: "email_taken" }, { ok: false }))
+    .mockResolvedValueOnce(reply({ token: "new" }))
+  expect(await api("signUp", { body: {} })).toEqual({ token: "new" })
+  expect(fetch.mock.calls[2][0]).toMatch(/\/auth\/login$/)
+})
+
 test("is offline when something other than the school answers twice", async () => {
   fetch.mockResolvedValue({ ok: true, headers: new Map() })
   await expect(api("entitlement", {})).rejects.toMatchObject({ reason: "offline" })

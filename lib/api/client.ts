@@ -5,7 +5,7 @@ import { type ReplyOf, type RequestOf, ROUTES, type RouteName } from "@/core/con
 import { CLOCK_HEADER } from "@/core/contract/school"
 import { SECOND } from "@/core/time/local-time"
 import { credentials } from "./credentials"
-import { Failure, isUnanswered } from "./failure"
+import { Failure, isUnanswered, reasonOf } from "./failure"
 import { correctClock } from "./school-clock"
 import { SERVER_ADDRESS } from "./server-address"
 
@@ -68,14 +68,22 @@ async function exchange(name: RouteName, parts: Parts, token: string | null): Pr
   }
 }
 
+/** A sign-up whose reply was lost has made the account, so its repeat signs in to it. */
+function repeat(name: RouteName, parts: Parts, token: string | null): Promise<unknown> {
+  return exchange(name, parts, token).catch((error) => {
+    if (reasonOf(error) !== "email_taken") throw error
+    return exchange("signIn", parts, token).catch(() => Promise.reject(error))
+  })
+}
+
 /** Calls a route of the contract, and once more if unanswered: repeating one changes nothing. */
 export const api: Api = async (name, request) => {
-  const { token } = credentials
-  const attempt = (): Promise<never> => exchange(name, request as Parts, token) as Promise<never>
+  const call = [name, request as Parts, credentials.token] as const
   try {
-    return await attempt().catch((error) =>
-      isUnanswered(error) ? attempt() : Promise.reject(error),
+    const reply = await exchange(...call).catch((error) =>
+      isUnanswered(error) ? repeat(...call) : Promise.reject(error),
     )
+    return reply as never
   } catch (error) {
     if (error instanceof Failure) onlineManager.setOnline(false)
     throw error

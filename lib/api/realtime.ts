@@ -62,10 +62,15 @@ export const realtime: Realtime = {
   },
   async send(event, payload) {
     if (!socket.connected) throw new Failure("offline")
+    const line = socket.io.engine
     const answer: Acknowledgement<never> = await socket
       .timeout(ACK_TIMEOUT)
       .emitWithAck<string>(event, payload)
-      .catch(() => Promise.reject(new Failure("offline")))
+      .catch(() => {
+        // After a change of network the old line is dead, long before a missed ping would say so.
+        line.close()
+        throw new Failure("offline")
+      })
     if ("reason" in answer) throw new Refusal(answer.reason, answer.message)
     return answer.value
   },

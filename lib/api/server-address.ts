@@ -1,9 +1,13 @@
+import { Platform } from "react-native"
 import Constants from "expo-constants"
 
 const DEVELOPMENT_PORT = 3000
 
 function defaultAddress(): string {
-  if (!__DEV__) return globalThis.location?.origin ?? ""
+  if (!__DEV__) {
+    if (Platform.OS === "web") return location.origin
+    throw new Error("This app was built without EXPO_PUBLIC_API_URL, the address of its server.")
+  }
   const host = Constants.expoConfig?.hostUri?.split(":")[0] ?? "127.0.0.1"
   return `http://${host}:${DEVELOPMENT_PORT}`
 }

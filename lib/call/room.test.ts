@@ -14,7 +14,7 @@ test.each([
   Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: camera })
   mediaDevices.getUserMedia.mockImplementation(async (wanted) => {
     const [audio, video] = ["audio", "video"].map((kind) =>
-      wanted[kind] && running.add(kind) ? [{ stop: () => running.delete(kind) }] : [],
+      wanted[kind] && running.add(kind) ? [{ stop() {}, release: () => running.delete(kind) }] : [],
     )
     return {
       getAudioTracks: () => audio,

@@ -11,7 +11,7 @@ function cameraFacing(facingMode: RoomState["facing"]): MediaTrackConstraints {
 }
 
 function release(stream: MediaStream | null): void {
-  for (const track of stream?.getTracks() ?? []) track.stop()
+  for (const track of stream?.getTracks() ?? []) webRtc.release(track)
 }
 
 /** Camera and microphone, or the microphone alone. Null without a microphone. */
@@ -94,9 +94,10 @@ export const openRoom: OpenRoom = (booking, seat) => {
     async flipCamera() {
       const current = stream
       const [old] = current?.getVideoTracks() ?? []
-      if (!current || old?.readyState !== "live") return
+      if (!current || !old) return
       // Many phones cannot run both cameras at once.
-      old.stop()
+      current.removeTrack(old)
+      webRtc.release(old)
       const before = state.getState().facing
       let facing: RoomState["facing"] = before === "user" ? "environment" : "user"
       const local = await webRtc.capture({ video: cameraFacing(facing) }).catch(() => {
@@ -106,7 +107,6 @@ export const openRoom: OpenRoom = (booking, seat) => {
       const [track] = local.getVideoTracks()
       if (stream !== current || !track) return release(local)
       track.enabled = state.getState().camera
-      current.removeTrack(old)
       current.addTrack(track)
       call?.sendVideo(track)
       state.setState({ facing, local })

@@ -4,6 +4,7 @@ const METER_INTERVAL = 100
 
 export const webRtc: WebRtc = {
   capture: async (constraints) => navigator.mediaDevices.getUserMedia(constraints),
+  release: (track) => track.stop(),
   connect: (configuration) => new RTCPeerConnection(configuration),
   audioRoute: null,
   meter(stream, report) {

@@ -7,13 +7,13 @@ import { api } from "@/lib/api/client"
 import { realtime } from "@/lib/api/realtime"
 import { createOutbox } from "@/lib/storage/outbox"
 
-export interface ConversationState {
+interface ConversationState {
   /** In order and without gaps. Null until the first page has come. */
   messages: Message[] | null
   error: unknown
 }
 
-export interface Conversation {
+interface Conversation {
   state: StoreApi<ConversationState>
   /** Follows the channel, through reconnects. Returns what stops it. */
   follow(): () => void

@@ -4,19 +4,20 @@ import type { ReplyOf, RequestOf } from "@/core/contract/routes"
 import { unpackBasicWords } from "@/core/dictionary/basic-words"
 import { createDictionary, type Dictionary } from "@/core/dictionary/dictionary"
 import type { LexiconEntry } from "@/core/dictionary/schema"
-import { cachedReplies, cachedReply, cacheStamp } from "@/lib/storage/reply-cache"
+import { cachedReply, cachedRequests } from "@/lib/storage/reply-cache"
 import type { DictionaryRoute } from "./read-dictionary"
 
-let basic: LexiconEntry[] | undefined
+let basic: Map<string, LexiconEntry> | undefined
 let built: { stamp: string; dictionary: Dictionary } | undefined
 
 /** The server's own search code, over the basic words and the entries opened on this device. */
 function dictionary(): Dictionary {
-  const stamp = cacheStamp("entry")
+  basic ??= new Map(unpackBasicWords(basicWords).map((entry) => [entry.id, entry]))
+  const opened = cachedRequests("entry").filter(({ params }) => !basic?.has(params.id))
+  const stamp = String(opened.map(({ params }) => params.id).sort())
   if (built?.stamp !== stamp) {
-    basic ??= unpackBasicWords(basicWords)
-    const entries = [...basic, ...cachedReplies("entry")]
-    built = { stamp, dictionary: createDictionary(entries) }
+    const extra = opened.flatMap((request) => cachedReply("entry", request) ?? [])
+    built = { stamp, dictionary: createDictionary([...basic.values(), ...extra]) }
   }
   return built.dictionary
 }

@@ -26,9 +26,13 @@ export function stopwatch(milliseconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`
 }
 
-export function createFormats(t: TFunction, language: string, zone: string): Formats {
-  const show = (at: Instant, pattern: string, where = zone): string =>
-    inZone(at, where).setLocale(language).toFormat(pattern)
+export function createFormats(t: TFunction, zone: string): Formats {
+  function show(at: Instant, pattern: string, where = zone): string {
+    const local = inZone(at, where)
+    // Hermes on iOS cannot give Luxon a Japanese weekday.
+    const weekday = t("common.weekdays").split(" ")[local.weekday - 1]
+    return local.toFormat(pattern.replace("ccc", `'${weekday}'`))
+  }
   const time = (at: Instant): string => show(at, "HH:mm")
   const dateTime = (at: Instant): string => show(at, `${t("common.dayPattern")} HH:mm`)
 

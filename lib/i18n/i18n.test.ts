@@ -16,8 +16,8 @@ test("both languages fill the same placeholders", () => {
 
 test("times follow the profile's zone and the app's language", () => {
   const lesson = { starts_at: "2027-03-01T15:30:00.000Z", minutes: 50 }
-  const tokyo = createFormats(getFixedT("ja"), "ja", "Asia/Tokyo")
-  const newYork = createFormats(getFixedT("en"), "en", "America/New_York")
+  const tokyo = createFormats(getFixedT("ja"), "Asia/Tokyo")
+  const newYork = createFormats(getFixedT("en"), "America/New_York")
   expect(tokyo.lessonTime(lesson)).toBe("3月2日(火) 00:30–01:20")
   expect(newYork.lessonTime(lesson)).toBe("Mon 1 Mar 10:30–11:20")
   expect(newYork.day("2027-03-01")).toBe("Mon 1 Mar")

@@ -29,7 +29,9 @@ export async function askToNotify(): Promise<boolean> {
 
 export async function replaceReminders(reminders: Reminder[]): Promise<void> {
   await cancelAllScheduledNotificationsAsync()
-  if (!(await getPermissionsAsync()).granted) return
+  if (reminders.length === 0) return
+  const { granted, status } = await getPermissionsAsync()
+  if (!granted && !(status === "undetermined" && (await askToNotify()))) return
   for (const { at, title, body } of reminders) {
     await scheduleNotificationAsync({
       content: { title, body },

@@ -6,7 +6,7 @@ import { accountStorage } from "./device-storage"
 
 export type Queued<Item> = Item & { id: string; refused?: FailureReason }
 
-export interface Outbox<Item> {
+interface Outbox<Item> {
   items: StoreApi<Queued<Item>[]>
   add(item: Queued<Item>): void
   discard(id: string): void

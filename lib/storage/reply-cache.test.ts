@@ -1,11 +1,11 @@
 import { openAccountStorage, wipeAccountStorage } from "./device-storage"
-import { cachedReplies, cachedReply, cacheReply } from "./reply-cache"
+import { cachedReply, cachedRequests, cacheReply } from "./reply-cache"
 
 beforeEach(() => openAccountStorage("person"))
 
 test("keeps the 300 entries opened last", () => {
   for (const id of [...Array(300).keys(), 0, 300]) cacheReply("entry", { id }, { id })
-  expect(cachedReplies("entry")).toHaveLength(300)
+  expect(cachedRequests("entry")).toHaveLength(300)
   expect(cachedReply("entry", { id: 0 })).toEqual({ id: 0 })
   expect(cachedReply("entry", { id: 1 })).toBeUndefined()
 })
@@ -15,5 +15,5 @@ test("keeps no threads, and nothing that arrives after a sign-out", () => {
   expect(cachedReply("threads", {})).toBeUndefined()
   wipeAccountStorage()
   cacheReply("decks", {}, { decks: [] })
-  expect(cachedReplies("decks")).toEqual([])
+  expect(cachedRequests("decks")).toEqual([])
 })

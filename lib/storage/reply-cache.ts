@@ -1,4 +1,4 @@
-import type { ReplyOf, RouteName } from "@/core/contract/routes"
+import type { ReplyOf, RequestOf, RouteName } from "@/core/contract/routes"
 import { accountStorage } from "./device-storage"
 
 /** The routes whose replies are kept for offline use, and how many of each, latest first. */
@@ -29,13 +29,9 @@ export function cachedReply<Name extends RouteName>(
   return KEPT[name] ? accountStorage.read(keyOf(name, request)) : undefined
 }
 
-export function cachedReplies<Name extends RouteName>(name: Name): ReplyOf<Name>[] {
-  return keysOf(name).flatMap((key) => accountStorage.read<ReplyOf<Name>>(key) ?? [])
-}
-
-/** Changes whenever the set of a route's cached replies does. */
-export function cacheStamp(name: RouteName): string {
-  return keysOf(name).sort().join()
+/** The requests of a route whose replies are kept. */
+export function cachedRequests<Name extends RouteName>(name: Name): RequestOf<Name>[] {
+  return keysOf(name).map((key) => JSON.parse(decodeURIComponent(key.split(":")[2] ?? "")))
 }
 
 export function cacheReply(name: RouteName, request: unknown, reply: unknown): void {

@@ -9,7 +9,7 @@ export const AUTH_TEXT = {
   email: ["メールアドレス", "E-mail"],
   password: ["パスワード", "Password"],
   signIn: ["ログイン", "Sign in"],
-  useCode: ["コードでログイン（パスワードを忘れた方）", "Sign in with a code (forgot password)"],
+  useCode: ["コードでログイン\n（パスワードを忘れた方）", "Sign in with a code\n(forgot password)"],
   signUpTitle: ["無料登録", "Sign up"],
   signUp: ["登録する", "Create account"],
   trialIncluded: [

@@ -30,6 +30,10 @@ export const CHAT_TEXT = {
     "いつでも質問できます。専任講師が24時間以内を目安にお答えします。",
     "Ask at any time. The dedicated teacher aims to reply within 24 hours.",
   ],
+  withdrawn: [
+    "ほかの講師が先に回答したか、受講者が退会しました。",
+    "Another teacher answered first, or the learner has left.",
+  ],
   message: ["メッセージ", "Message"],
   send: ["送信", "Send"],
   sending: ["送信待ち…", "Sending…"],

@@ -25,6 +25,7 @@ export const COMMON_TEXT = {
   beginner: ["初級", "Beginner"],
   intermediate: ["中級", "Intermediate"],
   advanced: ["上級", "Advanced"],
+  weekdays: ["月 火 水 木 金 土 日", "Mon Tue Wed Thu Fri Sat Sun"],
   dayPattern: ["M月d日(ccc)", "ccc d LLL"],
   yearPattern: ["yyyy年M月d日", "d LLL yyyy"],
   daysHours: ["{{d}}日{{h}}時間", "{{d}} d {{h}} h"],

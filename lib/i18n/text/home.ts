@@ -1,7 +1,7 @@
 import type { Pairs } from "./pairs"
 
 export const HOME_TEXT = {
-  greeting: ["こんにちは、{{name}}さん", "Xin chào, {{name}}"],
+  greeting: ["こんにちは、\n{{name}}さん", "Xin chào, {{name}}"],
   nextLesson: ["次のレッスン", "Next lesson"],
   startsIn: ["あと {{span}}", "In {{span}}"],
   started: ["開始時刻を過ぎています", "It has started"],

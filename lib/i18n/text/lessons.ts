@@ -56,7 +56,7 @@ export const LESSON_TEXT = {
   hasNote: ["ノートあり", "Has a note"],
   formerLearner: ["退会した受講者", "Former learner"],
   join: ["レッスンに参加", "Join"],
-  skipTo: ["このレッスンまで時間を進める（デモ）", "Skip to this lesson (demo)"],
+  skipTo: ["開始直前まで進める（デモ）", "Skip to this lesson (demo)"],
   roomOpens: ["入室開始", "Room opens"],
   cancel: ["予約をキャンセル", "Cancel lesson"],
   cancelTitle: ["キャンセルしますか？", "Cancel this lesson?"],
