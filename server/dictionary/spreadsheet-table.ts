@@ -98,6 +98,10 @@ export function readTable<Column extends string>(
       table.problems.push({ row: index + 1, cause: "the row has more cells than the header" })
       return
     }
+    if (values.some((value) => /\p{Cc}/u.test(value))) {
+      table.problems.push({ row: index + 1, cause: "a cell holds an invisible control character" })
+      return
+    }
     const cells = columns.map((column) => [column, values[names.indexOf(column)] ?? ""])
     table.rows.push({ number: index + 1, cells: Object.fromEntries(cells) })
   })

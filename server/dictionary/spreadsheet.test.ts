@@ -106,6 +106,7 @@ test.each([
   [row("tôi", { glosses: "私" }), "needs its reading"],
   [row("tôi", { note: "a | b" }), "may not hold a |"],
   [row("tôi", { headword: "tôi｜ta" }), "may not hold a |"],
+  [row("tôi", { note: "a\0b" }), "control character"],
   [row("bạn"), "sense 1 twice"],
   [row("bạn", { sense: "2", level: "3" }), "the level differs from row 2"],
   [row("tôi", { id: "" }), '"tôi" is already the entry d6'],
