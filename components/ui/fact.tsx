@@ -5,7 +5,7 @@ import { Text } from "./text"
 
 interface FactProps {
   label: string
-  value: string
+  value: ReactNode
 }
 
 export function Fact({ label, value }: FactProps): ReactNode {

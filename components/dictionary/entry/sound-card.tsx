@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react"
-import { View } from "react-native"
+import { Text as NativeText, View } from "react-native"
 import { useTranslation } from "react-i18next"
 
 import { Card } from "@/components/ui/card"
@@ -14,6 +14,8 @@ import { PitchCurve } from "./pitch-curve"
 import type { SectionProps } from "./section-props"
 
 const DIALECTS = ["hanoi", "saigon"] as const
+/** The app's fonts lack most IPA letters, and a mix of two fonts would collide. */
+const IPA_TYPE = { fontFamily: "System", fontWeight: "400", fontSize: 17 } as const
 
 export function SoundCard({
   entry: { syllables, pronunciation, links },
@@ -30,7 +32,11 @@ export function SoundCard({
         <View className="gap-1">
           <Fact label={t("entry.katakana")} value={pronunciation.katakana} />
           {dialects.map(({ value, label }) => (
-            <Fact key={value} label={label} value={`[${pronunciation[value]}]`} />
+            <Fact
+              key={value}
+              label={label}
+              value={<NativeText style={IPA_TYPE}>{`[${pronunciation[value]}]`}</NativeText>}
+            />
           ))}
         </View>
       ) : (
