@@ -9,11 +9,13 @@ import { addDays, localDate } from "@/core/time/local-time"
 import { SAMPLE_PASSWORD } from "@/server/demo/sample-people"
 
 export const PASSWORD = "correct horse"
+const FROM_SOURCE = [process.execPath, "--import", "tsx", "server/cli.ts"]
 
 /** The real demo, as its own process, with shortcuts through its API for setting a scene. */
-export async function startDemoSchool() {
+export async function startDemoSchool([program, ...args] = FROM_SOURCE, cwd = ".") {
   const DATA_DIR = mkdtempSync(join(tmpdir(), "demo-school-"))
-  const server = spawn(process.execPath, ["--import", "tsx", "server/cli.ts", "demo"], {
+  const server = spawn(program, [...args, "demo"], {
+    cwd,
     env: { ...process.env, PORT: "0", DATA_DIR, DATABASE_URL: "" },
     stdio: ["ignore", "pipe", "inherit"],
   })
