@@ -9,7 +9,15 @@ import { announce } from "@/server/sockets/audience"
 import { openChannel } from "./channels"
 import { readHistory } from "./history"
 import { deliver, storeMessage } from "./post"
-import { readersOf, readMarkOf, readThread, selectThreads, toThread, visibleTo } from "./threads"
+import {
+  listsOf,
+  readersOf,
+  readMarkOf,
+  readThread,
+  selectThreads,
+  toThread,
+  visibleTo,
+} from "./threads"
 
 const IS_SUPPORT = eq(threads.kind, "support")
 const IS_QUESTION = ne(threads.kind, "support")
@@ -17,16 +25,20 @@ const IS_QUESTION = ne(threads.kind, "support")
 export const THREAD_HANDLERS: Handlers<typeof THREAD_ROUTES> = {
   async threads({ db }, { user, query }) {
     const filter = and(
-      visibleTo(user),
       user.role === "learner" ? IS_QUESTION : gt(threads.last_position, 0),
       query.state && eq(threads.state, query.state),
     )
     const order = { table: threads, by: "updated_at", latestFirst: query.state !== "open" } as const
     const { rows, next } = await readPage(query, order, (page) =>
-      selectThreads(db)
-        .where(and(filter, page.after))
-        .orderBy(...page.order)
-        .limit(page.limit),
+      listsOf(user)
+        .map((list) =>
+          selectThreads(db)
+            .where(and(list, filter, page.after))
+            .orderBy(...page.order)
+            .limit(page.limit)
+            .$dynamic(),
+        )
+        .reduce((all, list) => all.unionAll(list)),
     )
     return { threads: rows.map((row) => toThread(row, user)), next }
   },

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, isNull, or, type SQL } from "drizzle-orm"
+import { and, eq, getTableColumns, or, type SQL } from "drizzle-orm"
 import { alias } from "drizzle-orm/pg-core"
 
 import type { Thread } from "@/core/contract/threads"
@@ -11,17 +11,19 @@ import { type ProfileRow, profiles } from "@/server/db/schema/people"
 const DEDICATED_REPLY_TIME = DAY
 const assignees = alias(profiles, "assignees")
 
+/** The lists that make up what a person may read. Each has an index in time order. */
+export function listsOf(user: ProfileRow): SQL[] {
+  if (user.role === "learner") return [eq(threads.learner_id, user.id)]
+  return [user.id, user.role].map((inbox) => eq(threads.inbox, inbox))
+}
+
 export function visibleTo(user: ProfileRow): SQL | undefined {
-  if (user.role === "learner") return eq(threads.learner_id, user.id)
-  if (user.role === "support") return eq(threads.kind, "support")
-  const untaken = and(eq(threads.kind, "qa"), isNull(threads.assignee_id))
-  return or(eq(threads.assignee_id, user.id), untaken)
+  return or(...listsOf(user))
 }
 
 /** The mirror of `visibleTo`: the ids and roles of those who may read a thread. */
 export function readersOf(thread: ThreadRow): string[] {
-  const staff = thread.kind === "support" ? "support" : (thread.assignee_id ?? "teacher")
-  return [thread.learner_id, staff]
+  return [thread.learner_id, thread.inbox]
 }
 
 export function readMarkOf(user: ProfileRow): "learner_read" | "staff_read" {

@@ -25,7 +25,10 @@ interface PageOrder<Time> {
   latestFirst: boolean
 }
 
-/** Reads one page in the order of a time column, and gives the cursor of the next. */
+/**
+ * Reads one page in the order of a time column, and gives the cursor of the next. `read` may give
+ * a page of each of several lists, which are merged.
+ */
 export async function readPage<Time extends string, Row extends Record<"id" | Time, string>>(
   { cursor, limit }: PageRequest,
   { table, by, latestFirst }: PageOrder<Time>,
@@ -38,6 +41,8 @@ export async function readPage<Time extends string, Row extends Record<"id" | Ti
     order: [table[by], table.id].map((column) => (latestFirst ? desc(column) : asc(column))),
     limit: limit + 1,
   })
+  const cursorOf = (row: Row): string => `${row[by]}_${row.id}`
+  rows.sort((a, b) => (cursorOf(a) < cursorOf(b) === latestFirst ? 1 : -1))
   const last = rows.length > limit ? rows[limit - 1] : undefined
-  return { rows: rows.slice(0, limit), next: last ? `${last[by]}_${last.id}` : null }
+  return { rows: rows.slice(0, limit), next: last ? cursorOf(last) : null }
 }

@@ -1,4 +1,4 @@
-import { and, arrayContains, eq, inArray, ne, type SQL, sql } from "drizzle-orm"
+import { and, arrayContains, type Column, eq, ne, type SQL, sql } from "drizzle-orm"
 
 import { halfWidth } from "@/core/contract/fields"
 import type { Learner } from "@/core/contract/learners"
@@ -10,26 +10,35 @@ import {
   foldedName,
   nameAndAddress,
   type ProfileRow,
+  pairsOf,
   piecesOf,
   profiles,
 } from "@/server/db/schema/people"
 
 /** Support knows every learner. A teacher knows those booked with them or dedicated to them. */
-export function knownTo(db: Db, staff: ProfileRow): SQL | undefined {
-  const isLearner = and(eq(profiles.role, "learner"), profiles.active)
+export function knownTo(db: Db, staff: ProfileRow, onlyId?: string): SQL | undefined {
+  const isWanted = (id: Column): SQL | undefined => (onlyId ? eq(id, onlyId) : undefined)
+  const isLearner = and(eq(profiles.role, "learner"), profiles.active, isWanted(profiles.id))
   if (staff.role === "support") return isLearner
   const { learner_id, teacher_id, active } = dedicatedAssignments
   const own = db
     .select({ id: bookings.learner_id })
     .from(bookings)
-    .where(and(eq(bookings.teacher_id, staff.id), ne(bookings.state, "cancelled")))
+    .where(
+      and(
+        eq(bookings.teacher_id, staff.id),
+        ne(bookings.state, "cancelled"),
+        isWanted(bookings.learner_id),
+      ),
+    )
     .union(
       db
         .select({ id: learner_id })
         .from(dedicatedAssignments)
         .where(and(eq(teacher_id, staff.id), active)),
     )
-  return and(isLearner, inArray(profiles.id, own))
+  // As an array, or the planner would read every profile to find a few hundred.
+  return and(isLearner, sql`${profiles.id} = any(array${own})`)
 }
 
 /** Ignores case, width and spaces. Only support, who may see addresses, searches them. */
@@ -40,8 +49,8 @@ export function namedLike(query: string, staff: ProfileRow): SQL | undefined {
   const isIn = (known: SQL): SQL => sql`strpos(${known}, ${part}) > 0`
   if (staff.role !== "support") return isIn(foldedName(profiles.display_name))
   const known = nameAndAddress(profiles)
-  // The second condition follows from the first, but has an index.
-  return and(isIn(known), arrayContains(piecesOf(known), piecesOf(part)))
+  // The second condition follows from the first, but has an index. More pairs only slow it.
+  return and(isIn(known), arrayContains(piecesOf(known), sql`(${pairsOf(part)})[2:7]`))
 }
 
 export function asSeenBy(staff: ProfileRow, learner: ProfileRow): Learner {
@@ -53,6 +62,6 @@ export async function readLearner(db: Db, staff: ProfileRow, id: string): Promis
     await db
       .select()
       .from(profiles)
-      .where(and(eq(profiles.id, id), knownTo(db, staff))),
+      .where(knownTo(db, staff, id)),
   )
 }

@@ -34,20 +34,23 @@ export function offeredSlots(
     .orderBy(slots.starts_at)
 }
 
-/** The first open slot, in a span, of the teacher in the outer query's row. */
-export function firstOpenSlot(db: Db, from: number, until: number): SQL<string | null> {
+/** The open slots, in a span, of the teacher in the outer query's row. */
+export function openBetween(from: number, until: number): SQL | undefined {
+  const own = eq(slots.teacher_id, teacherProfiles.profile_id)
+  return and(own, eq(slots.state, "open"), slotsBetween(from, until))
+}
+
+export function firstSlot(db: Db, which: SQL | undefined): SQL<string | null> {
   const first = db
     .select({ at: min(slots.starts_at) })
     .from(slots)
-    .where(
-      and(eq(slots.teacher_id, profiles.id), eq(slots.state, "open"), slotsBetween(from, until)),
-    )
+    .where(which)
   return sql`${first}`.mapWith(slots.starts_at)
 }
 
 export function selectTeachers(db: Db, next_open_at: SQL<string | null>) {
-  const { id, display_name, active, sample, created_at } = profiles
-  const { bio_ja, jlpt, accent, specialties } = teacherProfiles
+  const { id, display_name, active, sample } = profiles
+  const { bio_ja, jlpt, accent, specialties, created_at } = teacherProfiles
   const person = { id, display_name, active, sample, created_at }
   return db
     .select({ ...person, bio_ja, jlpt, accent, specialties, photo_url: PORTRAIT_URL, next_open_at })

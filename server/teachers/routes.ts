@@ -1,12 +1,13 @@
-import { and, arrayContains, eq, isNotNull } from "drizzle-orm"
+import { and, arrayContains, eq, exists } from "drizzle-orm"
 
 import type { TEACHER_ROUTES } from "@/core/contract/teachers"
 import { BOOKING_NOTICE, pickerEnd } from "@/core/lessons/timing"
 import { addDays, dayStart } from "@/core/time/local-time"
 import { one, readPage } from "@/server/db/rows"
+import { slots } from "@/server/db/schema/lessons"
 import { profiles, teacherProfiles } from "@/server/db/schema/people"
 import type { Handlers } from "@/server/http/handler"
-import { firstOpenSlot, offeredSlots, selectTeachers } from "./queries"
+import { firstSlot, offeredSlots, openBetween, selectTeachers } from "./queries"
 
 /** The span that can be booked now: all of the picker, or its part on one local day. */
 function bookableSpan(now: number, zone: string, date?: string): [number, number] {
@@ -17,16 +18,16 @@ function bookableSpan(now: number, zone: string, date?: string): [number, number
 
 export const TEACHER_HANDLERS: Handlers<typeof TEACHER_ROUTES> = {
   async teachers({ db, now }, { user, query }) {
-    const nextOpen = firstOpenSlot(db, ...bookableSpan(now(), user.time_zone, query.date))
+    const open = openBetween(...bookableSpan(now(), user.time_zone, query.date))
     const filter = and(
-      eq(profiles.role, "teacher"),
       profiles.active,
       query.specialty && arrayContains(teacherProfiles.specialties, [query.specialty]),
-      query.date ? isNotNull(nextOpen) : undefined,
+      query.date ? exists(db.select({ id: slots.id }).from(slots).where(open)) : undefined,
     )
-    const order = { table: profiles, by: "created_at", latestFirst: false } as const
+    const { profile_id: id, created_at } = teacherProfiles
+    const order = { table: { id, created_at }, by: "created_at", latestFirst: false } as const
     const { rows, next } = await readPage(query, order, (page) =>
-      selectTeachers(db, nextOpen)
+      selectTeachers(db, firstSlot(db, open))
         .where(and(filter, page.after))
         .orderBy(...page.order)
         .limit(page.limit),
@@ -35,7 +36,7 @@ export const TEACHER_HANDLERS: Handlers<typeof TEACHER_ROUTES> = {
   },
 
   async teacher({ db, now }, { user, params }) {
-    const nextOpen = firstOpenSlot(db, ...bookableSpan(now(), user.time_zone))
+    const nextOpen = firstSlot(db, openBetween(...bookableSpan(now(), user.time_zone)))
     return one(await selectTeachers(db, nextOpen).where(eq(profiles.id, params.id)))
   },
 

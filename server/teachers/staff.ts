@@ -43,7 +43,9 @@ export async function addTeacher(
   const portrait = await portraitOf(photo)
   return db.transaction(async (tx) => {
     const profile = await createProfile(tx, { ...person, role: "teacher" }, now)
-    await tx.insert(teacherProfiles).values({ profile_id: profile.id, ...teaching, ...portrait })
+    await tx
+      .insert(teacherProfiles)
+      .values({ profile_id: profile.id, created_at: profile.created_at, ...teaching, ...portrait })
     return profile
   })
 }

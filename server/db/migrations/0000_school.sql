@@ -22,6 +22,7 @@ CREATE TABLE "threads" (
 	"kind" text NOT NULL,
 	"learner_id" uuid NOT NULL,
 	"assignee_id" uuid,
+	"inbox" text GENERATED ALWAYS AS (coalesce(assignee_id::text, case kind when 'qa' then 'teacher' else kind end)) STORED NOT NULL,
 	"state" text DEFAULT 'answered' NOT NULL,
 	"chat_channel_id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"preview" text DEFAULT '' NOT NULL,
@@ -187,6 +188,7 @@ CREATE TABLE "teacher_profiles" (
 	"specialties" text[] NOT NULL,
 	"portrait_id" uuid NOT NULL,
 	"portrait" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "teacher_profiles_portrait_id_unique" UNIQUE("portrait_id")
 );
 --> statement-breakpoint
@@ -265,8 +267,9 @@ CREATE INDEX "messages_learner_id_index" ON "messages" USING btree ("learner_id"
 CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "threads_learner_id_updated_at_index" ON "threads" USING btree ("learner_id","updated_at");--> statement-breakpoint
-CREATE INDEX "threads_assignee_id_state_updated_at_index" ON "threads" USING btree ("assignee_id","state","updated_at");--> statement-breakpoint
-CREATE INDEX "threads_kind_state_updated_at_index" ON "threads" USING btree ("kind","state","updated_at");--> statement-breakpoint
+CREATE INDEX "threads_assignee_id_index" ON "threads" USING btree ("assignee_id");--> statement-breakpoint
+CREATE INDEX "threads_inbox_updated_at_index" ON "threads" USING btree ("inbox","updated_at");--> statement-breakpoint
+CREATE INDEX "threads_inbox_state_updated_at_index" ON "threads" USING btree ("inbox","state","updated_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_support_thread" ON "threads" USING btree ("learner_id") WHERE kind = 'support';--> statement-breakpoint
 CREATE UNIQUE INDEX "one_dedicated_thread" ON "threads" USING btree ("learner_id","assignee_id") WHERE kind = 'dedicated';--> statement-breakpoint
 CREATE INDEX "bookings_learner_id_starts_at_index" ON "bookings" USING btree ("learner_id","starts_at");--> statement-breakpoint
@@ -275,6 +278,7 @@ CREATE INDEX "bookings_starts_at_index" ON "bookings" USING btree ("starts_at") 
 CREATE INDEX "bookings_subscription_id_index" ON "bookings" USING btree ("subscription_id") WHERE subscription_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_learner_id_idempotency_key_index" ON "bookings" USING btree ("learner_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "slots_teacher_id_starts_at_index" ON "slots" USING btree ("teacher_id","starts_at");--> statement-breakpoint
+CREATE INDEX "slots_starts_at_index" ON "slots" USING btree ("starts_at") WHERE state = 'open';--> statement-breakpoint
 CREATE INDEX "purchases_learner_id_index" ON "purchases" USING btree ("learner_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_learner_id_ends_at_index" ON "subscriptions" USING btree ("learner_id","ends_at");--> statement-breakpoint
 CREATE INDEX "subscriptions_ends_at_index" ON "subscriptions" USING btree ("ends_at") WHERE status <> 'expired';--> statement-breakpoint
@@ -285,6 +289,7 @@ CREATE INDEX "ticket_lots_expires_at_index" ON "ticket_lots" USING btree ("expir
 CREATE INDEX "dedicated_assignments_teacher_id_index" ON "dedicated_assignments" USING btree ("teacher_id");--> statement-breakpoint
 CREATE INDEX "profiles_role_created_at_id_index" ON "profiles" USING btree ("role","created_at","id");--> statement-breakpoint
 CREATE INDEX "closed_accounts" ON "profiles" USING btree ("id") WHERE not active;--> statement-breakpoint
-CREATE INDEX "profile_search" ON "profiles" USING gin (string_to_array(regexp_replace(lower(replace(normalize("display_name", NFKC), ' ', '')) || ' ' || "email", '.', '\& \& \&', 'g'), ' ')) WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "profile_search" ON "profiles" USING gin (array_cat(string_to_array(lower(replace(normalize("display_name", NFKC), ' ', '')) || ' ' || "email", null), string_to_array(regexp_replace(lower(replace(normalize("display_name", NFKC), ' ', '')) || ' ' || "email", '.', '\& \&', 'g'), ' '))) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "sessions_profile_id_index" ON "sessions" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "teacher_profiles_created_at_profile_id_index" ON "teacher_profiles" USING btree ("created_at","profile_id");--> statement-breakpoint
 CREATE INDEX "decks_owner_id_index" ON "decks" USING btree ("owner_id");

@@ -12,6 +12,12 @@ export const threads = pgTable(
     kind: text({ enum: THREAD_KINDS }).notNull(),
     learner_id: ownedBy(),
     assignee_id: outlives(),
+    /** Who on the staff may read it: one teacher's id, or a whole role. */
+    inbox: text()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`coalesce(assignee_id::text, case kind when 'qa' then 'teacher' else kind end)`,
+      ),
     state: text({ enum: THREAD_STATES }).notNull().default("answered"),
     chat_channel_id: uuid().notNull().defaultRandom().unique(),
     preview: text().notNull().default(""),
@@ -23,8 +29,9 @@ export const threads = pgTable(
   },
   (table) => [
     index().on(table.learner_id, table.updated_at),
-    index().on(table.assignee_id, table.state, table.updated_at),
-    index().on(table.kind, table.state, table.updated_at),
+    index().on(table.assignee_id),
+    index().on(table.inbox, table.updated_at),
+    index().on(table.inbox, table.state, table.updated_at),
     uniqueIndex("one_support_thread").on(table.learner_id).where(sql`kind = 'support'`),
     uniqueIndex("one_dedicated_thread")
       .on(table.learner_id, table.assignee_id)

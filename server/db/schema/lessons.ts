@@ -26,7 +26,10 @@ export const slots = pgTable(
     starts_at: instant().notNull(),
     state: text({ enum: SLOT_STATES }).notNull(),
   },
-  (table) => [uniqueIndex().on(table.teacher_id, table.starts_at)],
+  (table) => [
+    uniqueIndex().on(table.teacher_id, table.starts_at),
+    index().on(table.starts_at).where(sql`state = 'open'`),
+  ],
 )
 
 /** The `guards` migration adds the exclusion constraints that forbid a double booking. */

@@ -26,9 +26,14 @@ export function nameAndAddress(person: Record<"display_name" | "email", SQLWrapp
   return sql`${foldedName(person.display_name)} || ' ' || ${person.email}`
 }
 
-/** Each character, and each pair of neighbours. pg_trgm's threes are longer than 山田. */
+/** The first character, each pair of neighbours, and the last character. */
+export function pairsOf(text: SQL): SQL {
+  return sql`string_to_array(regexp_replace(${text}, '.', '\\& \\&', 'g'), ' ')`
+}
+
+/** Characters and pairs, since pg_trgm's threes are longer than a name such as 山田. */
 export function piecesOf(text: SQL): SQL {
-  return sql`string_to_array(regexp_replace(${text}, '.', '\\& \\& \\&', 'g'), ' ')`
+  return sql`array_cat(string_to_array(${text}, null), ${pairsOf(text)})`
 }
 
 export const profiles = pgTable(
@@ -70,16 +75,21 @@ export function outlives() {
   return uuid().references(() => profiles.id, { onDelete: "set null" })
 }
 
-export const teacherProfiles = pgTable("teacher_profiles", {
-  profile_id: ownedBy().primaryKey(),
-  bio_ja: text().notNull(),
-  jlpt: text({ enum: JLPT_LEVELS }).notNull(),
-  accent: text({ enum: ACCENTS }).notNull(),
-  specialties: text({ enum: CATEGORIES }).array().notNull(),
-  /** New with each photo, so that its address can be cached for good. */
-  portrait_id: uuid().notNull().unique(),
-  portrait: bytes().notNull(),
-})
+export const teacherProfiles = pgTable(
+  "teacher_profiles",
+  {
+    profile_id: ownedBy().primaryKey(),
+    bio_ja: text().notNull(),
+    jlpt: text({ enum: JLPT_LEVELS }).notNull(),
+    accent: text({ enum: ACCENTS }).notNull(),
+    specialties: text({ enum: CATEGORIES }).array().notNull(),
+    /** New with each photo, so that its address can be cached for good. */
+    portrait_id: uuid().notNull().unique(),
+    portrait: bytes().notNull(),
+    created_at: instant().notNull(),
+  },
+  (table) => [index().on(table.created_at, table.profile_id)],
+)
 
 export const sessions = pgTable(
   "sessions",
