@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react"
-import { Text as NativeText, View } from "react-native"
+import { View } from "react-native"
 import { useTranslation } from "react-i18next"
 
 import { Card } from "@/components/ui/card"
@@ -35,7 +35,7 @@ export function SoundCard({
             <Fact
               key={value}
               label={label}
-              value={<NativeText style={IPA_TYPE}>{`[${pronunciation[value]}]`}</NativeText>}
+              value={<Text style={IPA_TYPE}>{`[${pronunciation[value]}]`}</Text>}
             />
           ))}
         </View>
