@@ -222,3 +222,11 @@ describe("deletion", () => {
     ])
   })
 })
+
+test("a learner whose plan paid for a lesson is erased too", async () => {
+  const learner = await school.customer("monthly4")
+  await learner.book(await (await school.teacher()).open(tokyo("03-01 20:00")))
+  await learner.delete("/account")
+  await school.moveTo("03-03 09:00")
+  expect(await school.query(`select id from profiles where id = '${learner.id}'`)).toEqual([])
+})

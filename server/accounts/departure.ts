@@ -82,14 +82,22 @@ export async function eraseClosedAccounts(school: School): Promise<void> {
     .where(lte(requests.requested_at, iso(school.now() - ERASE_AFTER)))
 
   for (const { id } of due) {
-    await school.db.transaction(async (tx) => {
+    const erasure = school.db.transaction(async (tx) => {
       await tx.update(requests).set({ state: "done" }).where(eq(requests.learner_id, id))
+      // PostgreSQL would check the link to the plan before its cascade had cleared it.
       await tx
         .update(bookings)
-        .set({ teacher_note: null, idempotency_key: null, learner_call_id: null })
+        .set({
+          teacher_note: null,
+          idempotency_key: null,
+          learner_call_id: null,
+          subscription_id: null,
+        })
         .where(eq(bookings.learner_id, id))
       await tx.update(ticketLedger).set({ note: null }).where(eq(ticketLedger.learner_id, id))
       await tx.delete(profiles).where(eq(profiles.id, id))
     })
+    // One that fails must not hold up those behind it.
+    await erasure.catch((err) => school.log.error({ err }, "account not erased"))
   }
 }
