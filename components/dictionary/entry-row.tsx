@@ -1,4 +1,4 @@
-import type { ReactNode } from "react"
+import { memo, type ReactNode } from "react"
 import { View } from "react-native"
 import { useTranslation } from "react-i18next"
 
@@ -13,7 +13,8 @@ interface EntryRowProps {
   onOpen(id: string): void
 }
 
-export function EntryRow({ entry, onOpen }: EntryRowProps): ReactNode {
+/** Memoised, since each keystroke draws the list once before its new rows have come. */
+export const EntryRow = memo(function EntryRow({ entry, onOpen }: EntryRowProps): ReactNode {
   const { t } = useTranslation()
   const sense = entry.senses[entry.sense_index ?? 0]
   const meanings = [sense, ...entry.senses.filter((other) => other !== sense)].map((one) => one?.ja)
@@ -45,4 +46,4 @@ export function EntryRow({ entry, onOpen }: EntryRowProps): ReactNode {
       )}
     </Row>
   )
-}
+})

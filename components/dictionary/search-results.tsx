@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react"
+import { type ReactNode, useCallback, useEffect, useRef, useState } from "react"
 import { View } from "react-native"
 import { useTranslation } from "react-i18next"
 
@@ -41,6 +41,12 @@ export function SearchResults({ query, onOpen }: SearchResultsProps): ReactNode 
     { enabled: !tooLong, keepPrevious: true },
   )
 
+  const latestOpen = useRef(onOpen)
+  useEffect(() => {
+    latestOpen.current = onOpen
+  })
+  const open = useCallback((id: string) => latestOpen.current(id), [])
+
   function show({ results, total, segments = [] }: SearchReply): ReactNode {
     if (results.length === 0)
       return (
@@ -74,7 +80,7 @@ export function SearchResults({ query, onOpen }: SearchResultsProps): ReactNode 
           {t("dictionary.total", { shown: results.length, total })}
         </Text>
         {ofPart(view.part).map((entry) => (
-          <EntryRow key={entry.id} entry={entry} onOpen={onOpen} />
+          <EntryRow key={entry.id} entry={entry} onOpen={open} />
         ))}
         {total > results.length && view.limit < LIMITS.more && (
           <Button

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react"
+import { memo, type ReactNode } from "react"
 import { Text as NativeText } from "react-native"
 import Markdown, { type RenderRules } from "react-native-markdown-display"
 
@@ -20,7 +20,7 @@ interface UnitTextProps {
   markdown: string
 }
 
-export function UnitText({ markdown }: UnitTextProps): ReactNode {
+export const UnitText = memo(function UnitText({ markdown }: UnitTextProps): ReactNode {
   const { colours } = useTheme()
   const bold = { fontWeight: "normal", ...fontOf("ja", true) } as const
   const rule = { borderColor: colours.line }
@@ -44,4 +44,4 @@ export function UnitText({ markdown }: UnitTextProps): ReactNode {
       {markdown}
     </Markdown>
   )
-}
+})

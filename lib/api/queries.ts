@@ -16,7 +16,10 @@ const UNCHANGING = [
   "products",
   "voice",
 ]
-const THREADS = ["threads", "thread", "attention"]
+const BY_TOPIC: Record<"lessons" | "threads", RouteName[]> = {
+  lessons: ["booking", "bookings", "entitlement", "slots", "schedule", "learnerLessons"],
+  threads: ["threads", "thread", "attention"],
+}
 
 export const queryClient = new QueryClient({
   // The client retries once by itself, and fails rather than waits while offline.
@@ -41,9 +44,8 @@ queryClient.getQueryCache().subscribe((event) => {
 export function refresh(topic: ServerEvents["changed"]["topic"] = "everything"): Promise<void> {
   return queryClient.invalidateQueries({
     predicate: ({ queryKey }) => {
-      const name = String(queryKey[0])
-      if (UNCHANGING.includes(name)) return false
-      return topic === "everything" || THREADS.includes(name) === (topic === "threads")
+      const name = queryKey[0] as RouteName
+      return topic === "everything" ? !UNCHANGING.includes(name) : BY_TOPIC[topic].includes(name)
     },
   })
 }

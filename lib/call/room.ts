@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from "@tanstack/react-query"
 import { createStore } from "zustand"
 
 import { api } from "@/lib/api/client"
@@ -34,6 +35,11 @@ export const openRoom: OpenRoom = (booking, seat) => {
   let endAudioMode: (() => void) | undefined
   /** Counts closings, so that what was awaited across one can tell that it is no longer wanted. */
   let closings = 0
+
+  /** Most signals change nothing, and drawing the room for each would hold up the handshake. */
+  function show(view: Partial<RoomState>): void {
+    state.setState((now) => replaceEqualDeep(now, { ...now, ...view }))
+  }
 
   function close(): void {
     closings += 1
@@ -77,7 +83,7 @@ export const openRoom: OpenRoom = (booking, seat) => {
         offers,
         stream,
         switches: state.getState,
-        show: state.setState,
+        show,
       })
       state.setState({ step: "joined" })
     },
