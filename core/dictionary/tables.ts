@@ -60,27 +60,30 @@ export class PrefixTable<T> {
   }
 }
 
-/** Finds the keys that hold a text, through the rarest pair of neighbouring characters in it. */
-export class SubstringTable {
-  private readonly byPiece: Groups<string> = new Map()
+/** Finds the rows whose key holds a text, through the rarest pair of neighbouring characters in it. */
+export class SubstringTable<Row extends { key: string }> {
+  private readonly byPiece: Groups<Row> = new Map()
 
   /** `standsAlone` picks the characters that can be looked up without a neighbour. */
-  constructor(keys: Iterable<string>, standsAlone: (character: string) => boolean) {
-    for (const key of keys) {
+  constructor(rows: Iterable<Row>, standsAlone: (character: string) => boolean) {
+    for (const row of rows) {
+      const { key } = row
       for (let at = 0; at < key.length; at++) {
-        if (standsAlone(key.charAt(at))) addTo(this.byPiece, key.charAt(at), key)
-        if (at > 0) addTo(this.byPiece, key.slice(at - 1, at + 1), key)
+        if (standsAlone(key.charAt(at))) addTo(this.byPiece, key.charAt(at), row)
+        if (at > 0) addTo(this.byPiece, key.slice(at - 1, at + 1), row)
       }
     }
   }
 
-  holding(text: string): string[] {
-    let fewest: readonly string[] = this.byPiece.get(text.slice(0, 2)) ?? NONE
+  holding(text: string): Row[] {
+    let fewest: readonly Row[] = this.byPiece.get(text.slice(0, 2)) ?? NONE
     for (let at = 1; at < text.length - 1 && fewest.length > 0; at++) {
-      const keys = this.byPiece.get(text.slice(at, at + 2)) ?? NONE
-      if (keys.length < fewest.length) fewest = keys
+      const rows = this.byPiece.get(text.slice(at, at + 2)) ?? NONE
+      if (rows.length < fewest.length) fewest = rows
     }
-    return fewest.filter((key, at) => key !== text && key !== fewest[at + 1] && key.includes(text))
+    return fewest.filter(
+      (row, at) => row.key.length > text.length && row !== fewest[at + 1] && row.key.includes(text),
+    )
   }
 }
 

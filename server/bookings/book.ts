@@ -12,18 +12,17 @@ import { type Holdings, readEntitlement } from "@/server/paying/entitlement"
 import { takeTickets } from "@/server/paying/ledger"
 import type { PaidPeriod } from "@/server/paying/plans"
 import type { School } from "@/server/school"
-import { insertBooking, lockSlots, selectByKey, selectClashes, takeSlots } from "./statements"
+import { readOwnBooking } from "./queries"
+import { insertBooking, lockSlots, selectEarlier } from "./statements"
 
 type Order = z.output<typeof BOOKING_ROUTES.book.body> & {
   learner_id: string
   idempotency_key: string | undefined
 }
 
-async function findRepeat(tx: Db, order: Order): Promise<Booking | undefined> {
-  const { learner_id, idempotency_key } = order
-  if (!idempotency_key) return undefined
-  const [first] = await selectByKey(tx, { learner_id, idempotency_key })
-  if (first && String([...first.slot_ids].sort()) !== String([...order.slot_ids].sort())) {
+async function readRepeat(tx: Db, order: Order, id: string): Promise<Booking> {
+  const first = await readOwnBooking(tx, order.learner_id, id)
+  if (String([...first.slot_ids].sort()) !== String([...order.slot_ids].sort())) {
     throw new Refusal("key_reused")
   }
   return first
@@ -41,9 +40,14 @@ async function lockOpenSlots(tx: Db, order: Order, now: number) {
 }
 
 /** Comes before payment, so that nobody is sent to buy tickets for a lesson they cannot hold. */
-async function refuseOverlap(tx: Db, learner_id: string, lesson: LessonTime): Promise<void> {
-  const span = { learner_id, starts_at: lesson.starts_at, ends_at: iso(lessonEnd(lesson)) }
-  if ((await selectClashes(tx, span)).length > 0) throw new Refusal("overlap")
+function refuseOverlap(
+  earlier: Record<"starts_at" | "ends_at", string>[],
+  lesson: LessonTime,
+): void {
+  const end = iso(lessonEnd(lesson))
+  if (earlier.some((other) => other.starts_at < end && other.ends_at > lesson.starts_at)) {
+    throw new Refusal("overlap")
+  }
 }
 
 /** Tickets are never spent where the learner expected the trial or a plan to pay. */
@@ -63,21 +67,22 @@ function agreePayment(
 }
 
 export function bookLesson(school: School, order: Order): Promise<Booking> {
-  const { learner_id, minutes, material_unit_id, idempotency_key } = order
+  const { learner_id, minutes, material_unit_id = null, idempotency_key = null } = order
   return school.db.transaction(async (tx) => {
     const learner = await lockActive(tx, learner_id, "learner")
     const now = school.now()
-    const repeat = await findRepeat(tx, order)
-    if (repeat) return repeat
+    const earlier = await selectEarlier(tx, { learner_id, idempotency_key })
+    const repeated = earlier.find(({ hasKey }) => hasKey)
+    if (repeated) return readRepeat(tx, order, repeated.id)
 
     const { first, slot_ids } = await lockOpenSlots(tx, order, now)
     const lesson = { starts_at: first.starts_at, minutes }
-    await refuseOverlap(tx, learner_id, lesson)
+    refuseOverlap(earlier, lesson)
     const holdings = await readEntitlement(tx, learner, now)
     const payment = agreePayment(holdings, lesson, order.paid_by)
     const period = payment.paid_by === "plan" ? payment.period : undefined
 
-    const rows = await insertBooking(tx, {
+    const terms = {
       ...lesson,
       learner_id,
       teacher_id: first.teacher_id,
@@ -89,10 +94,9 @@ export function bookLesson(school: School, order: Order): Promise<Booking> {
       plan_day: period && localDate(lesson.starts_at, period.time_zone),
       idempotency_key,
       created_at: iso(now),
-    })
-    const booking = one(rows)
+    }
+    const booking = { ...terms, ...one(await insertBooking(tx, terms)) }
 
-    await takeSlots(tx, { slot_ids })
     if (payment.paid_by === "trial") await updateProfile(tx, learner_id, { trial_used: true })
     if (payment.paid_by === "ticket") {
       const cause = { learner_id, reason: "booking", booking_id: booking.id } as const

@@ -1,4 +1,5 @@
 import type { FastifyInstance, FastifyRequest, FastifySchema } from "fastify"
+import * as z from "zod"
 
 import { Refusal } from "@/core/contract/reasons"
 import type { Role, Route } from "@/core/contract/route"
@@ -47,10 +48,10 @@ function schemaOf(name: string, route: Route): FastifySchema {
     operationId: name,
     summary: route.summary,
     security: route.access === "anyone" ? [] : [{ bearer: [] }],
-    params: route.params,
-    querystring: route.query,
-    headers: route.headers,
-    body: route.body,
+    params: route.params && z.compile(route.params),
+    querystring: route.query && z.compile(route.query),
+    headers: route.headers && z.compile(route.headers),
+    body: route.body && z.compile(route.body),
     response: route.reply && { 200: route.reply },
   }
   return Object.fromEntries(Object.entries(parts).filter(([, part]) => part))

@@ -36,6 +36,13 @@ const LONGEST_WORD = 12
 /** Every stretch of a sentence is deinflected, so the time is bounded by reading only its start. */
 const LONGEST_SENTENCE = 60
 
+/** All that is filed under one key. */
+interface Filed {
+  key: string
+  glosses: readonly GlossKey[]
+  origins: readonly Word[]
+}
+
 function scriptCost(written: string, typed: string, isLoanword: boolean): number {
   if (written === typed) return 0
   if (isLoanword) return COST.homophone
@@ -52,7 +59,7 @@ export class JapaneseIndex {
   private readonly glosses: Groups<GlossKey>
   private readonly readings: PrefixTable<GlossKey>
   private readonly origins: Groups<Word>
-  private readonly parts: SubstringTable
+  private readonly parts: SubstringTable<Filed>
 
   constructor(words: readonly Word[]) {
     const keys = words.flatMap(glossKeysOf)
@@ -61,8 +68,9 @@ export class JapaneseIndex {
       groupBy(keys, ({ key }) => (isHiragana(key) ? looseReading(key) : null)),
     )
     this.origins = groupBy(words, ({ entry }) => entry.origin)
+    const texts = new Set([...this.glosses.keys(), ...this.origins.keys()])
     this.parts = new SubstringTable(
-      new Set([...this.glosses.keys(), ...this.origins.keys()]),
+      Array.from(texts, (key) => this.filedUnder(key)),
       hasKanji,
     )
   }
@@ -132,12 +140,11 @@ export class JapaneseIndex {
 
   findParts(hits: Hits, key: string): void {
     const inside = COST.notAtStart + (hasKanji(key) ? 0 : COST.kanaInside)
-    for (const longer of this.parts.holding(key)) {
+    for (const { key: longer, glosses, origins } of this.parts.holding(key)) {
       const extra = Math.min(longer.length - key.length, 5) * COST.eachExtraCharacter
       const cost = TIER.partOfGloss + extra + (longer.startsWith(key) ? 0 : inside)
-      hits.addAll(this.get(longer), "meaning_part", cost)
-      for (const word of this.origins.get(longer) ?? NONE)
-        hits.add(word, "kanji", cost + COST.partOfOrigin)
+      hits.addAll(glosses, "meaning_part", cost)
+      for (const word of origins) hits.add(word, "kanji", cost + COST.partOfOrigin)
     }
   }
 
@@ -164,9 +171,9 @@ export class JapaneseIndex {
     const kanji = [...key].find(hasKanji)
     if (!kanji) return []
     const isRespelling = createRespellingTest(key)
-    return [kanji, ...this.parts.holding(kanji)]
-      .filter((other) => Math.abs(other.length - key.length) <= 2)
-      .flatMap((other) => this.get(other).filter(({ reading }) => isRespelling(other, reading)))
+    return [this.filedUnder(kanji), ...this.parts.holding(kanji)]
+      .filter((other) => Math.abs(other.key.length - key.length) <= 2)
+      .flatMap((other) => other.glosses.filter(({ reading }) => isRespelling(other.key, reading)))
   }
 
   private inflections(key: string, lookUp?: (form: string) => readonly GlossKey[]): Candidate[] {
@@ -179,6 +186,10 @@ export class JapaneseIndex {
       }
     }
     return found
+  }
+
+  private filedUnder(key: string): Filed {
+    return { key, glosses: this.get(key), origins: this.origins.get(key) ?? NONE }
   }
 
   private get(key: string): readonly GlossKey[] {
