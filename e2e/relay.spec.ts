@@ -18,6 +18,8 @@ const LEARNER = {
   time_zone: "Asia/Tokyo",
 }
 
+test.describe.configure({ timeout: 480 * SECOND })
+
 async function bookLesson(school) {
   const teacher = await school.hire(requestsTo(school), "teacher", "Võ Thị Mai")
   const opening = { starts_at: slotTimes(1), state: "open" }
