@@ -52,8 +52,9 @@ export function selectTeachers(db: Db, next_open_at: SQL<string | null>) {
   const { id, display_name, active, sample } = profiles
   const { bio_ja, jlpt, accent, specialties, created_at } = teacherProfiles
   const person = { id, display_name, active, sample, created_at }
+  // The teacher's column is compared first, or the planner expects a hundredth of the rows.
   return db
     .select({ ...person, bio_ja, jlpt, accent, specialties, photo_url: PORTRAIT_URL, next_open_at })
     .from(teacherProfiles)
-    .innerJoin(profiles, eq(profiles.id, teacherProfiles.profile_id))
+    .innerJoin(profiles, eq(teacherProfiles.profile_id, profiles.id))
 }
