@@ -1,4 +1,4 @@
-import { and, eq, gte, lt, min, ne, type SQL, sql } from "drizzle-orm"
+import { and, eq, exists, gte, isNotNull, lt, min, ne, type SQL, sql } from "drizzle-orm"
 
 import type { Slot } from "@/core/contract/teachers"
 import { iso } from "@/core/time/local-time"
@@ -34,13 +34,24 @@ export function offeredSlots(
     .orderBy(slots.starts_at)
 }
 
-/** The open slots, in a span, of the teacher in the outer query's row. */
 export function openBetween(from: number, until: number): SQL | undefined {
-  const own = eq(slots.teacher_id, teacherProfiles.profile_id)
-  return and(own, eq(slots.state, "open"), slotsBetween(from, until))
+  return and(eq(slots.state, "open"), slotsBetween(from, until))
+}
+
+/** The slots of the teacher in the outer query's row. */
+const THEIR_OWN = eq(slots.teacher_id, teacherProfiles.profile_id)
+
+/** Asks first whether anyone has such a slot, so that a full day is not tried teacher by teacher. */
+export function hasSlot(db: Db, which: SQL | undefined): SQL | undefined {
+  const own = db.select({ id: slots.id }).from(slots).where(and(THEIR_OWN, which))
+  return and(isNotNull(earliest(db, which)), exists(own))
 }
 
 export function firstSlot(db: Db, which: SQL | undefined): SQL<string | null> {
+  return earliest(db, and(THEIR_OWN, which))
+}
+
+function earliest(db: Db, which: SQL | undefined): SQL<string | null> {
   const first = db
     .select({ at: min(slots.starts_at) })
     .from(slots)

@@ -1,13 +1,12 @@
-import { and, arrayContains, eq, exists } from "drizzle-orm"
+import { and, arrayContains, eq } from "drizzle-orm"
 
 import type { TEACHER_ROUTES } from "@/core/contract/teachers"
 import { BOOKING_NOTICE, pickerEnd } from "@/core/lessons/timing"
 import { addDays, dayStart } from "@/core/time/local-time"
 import { one, readPage } from "@/server/db/rows"
-import { slots } from "@/server/db/schema/lessons"
 import { profiles, teacherProfiles } from "@/server/db/schema/people"
 import type { Handlers } from "@/server/http/handler"
-import { firstSlot, offeredSlots, openBetween, selectTeachers } from "./queries"
+import { firstSlot, hasSlot, offeredSlots, openBetween, selectTeachers } from "./queries"
 
 /** The span that can be booked now: all of the picker, or its part on one local day. */
 function bookableSpan(now: number, zone: string, date?: string): [number, number] {
@@ -22,7 +21,7 @@ export const TEACHER_HANDLERS: Handlers<typeof TEACHER_ROUTES> = {
     const filter = and(
       profiles.active,
       query.specialty && arrayContains(teacherProfiles.specialties, [query.specialty]),
-      query.date ? exists(db.select({ id: slots.id }).from(slots).where(open)) : undefined,
+      query.date ? hasSlot(db, open) : undefined,
     )
     const { profile_id: id, created_at } = teacherProfiles
     const order = { table: { id, created_at }, by: "created_at", latestFirst: false } as const
