@@ -1,13 +1,16 @@
 import { useEffect, useState } from "react"
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake"
 import { useStore } from "zustand"
+import { useShallow } from "zustand/shallow"
 
 import type { Booking } from "@/core/contract/bookings"
+import type { CallView } from "@/lib/call/call"
 import { openRoom } from "@/lib/call/room"
 import type { Room, RoomState } from "@/lib/call/room-state"
 import { useProfile } from "./useProfile"
 
-export type LiveRoom = Room & RoomState
+/** The parts that show the call follow `state` themselves: redrawing all would slow its handshake. */
+export type LiveRoom = Room & Omit<RoomState, keyof CallView>
 
 /** Holds the devices and the call, and keeps the screen awake, while the component lives. */
 export function useRoom(booking: Booking): LiveRoom {
@@ -22,5 +25,6 @@ export function useRoom(booking: Booking): LiveRoom {
       awake.then(() => deactivateKeepAwake()).catch(() => {})
     }
   }, [room])
-  return { ...room, ...useStore(room.state) }
+  const ownSide = useShallow(({ phase, remote, peer, page, ...own }: RoomState) => own)
+  return { ...room, ...useStore(room.state, ownSide) }
 }

@@ -76,7 +76,11 @@ export function LiveLesson({ booking, room, onLeave }: LiveLessonProps): ReactNo
               className="px-4"
             />
           )}
-          {pane.chat && !laptop ? chat : <MaterialPane room={room} />}
+          {pane.chat && !laptop ? (
+            chat
+          ) : (
+            <MaterialPane state={room.state} turnPage={room.turnPage} />
+          )}
         </View>
       </View>
       {leaving && (

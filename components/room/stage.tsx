@@ -2,6 +2,7 @@ import type { ReactNode } from "react"
 import { Linking, Platform, View } from "react-native"
 import { useMutation } from "@tanstack/react-query"
 import { useTranslation } from "react-i18next"
+import { useStore } from "zustand"
 
 import { Avatar } from "@/components/ui/avatar"
 import { Button } from "@/components/ui/button"
@@ -20,7 +21,7 @@ export function Stage({ booking, room }: RoomProps): ReactNode {
   const { name, photoUrl } = usePartner(booking)
   const canOpenWindow = useIsDemo() && Platform.OS === "web"
   const rejoin = useMutation({ mutationFn: room.join, onError: showFailure })
-  const { phase, remote, peer } = room
+  const { phase, remote, peer } = useStore(room.state)
   const connected = phase === "connected"
 
   return (

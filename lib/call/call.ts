@@ -38,7 +38,6 @@ export interface Call {
 
 interface Peer {
   id: string
-  link: PeerLink
   /** Whether their socket is in the room, and whether their end of the link is up. */
   present: boolean
   linked: boolean
@@ -60,6 +59,7 @@ export function startCall({ room_id, pass, offers, stream, switches, show }: Cal
   const call_id = randomUUID()
   const retired = new Set<string>()
   let peer: Peer | null = null
+  let link = prepareLink()
   let seat: "never" | "held" | "dropped" = "never"
   let entering = false
   let everConnected = false
@@ -68,7 +68,7 @@ export function startCall({ room_id, pass, offers, stream, switches, show }: Cal
   let ended = false
 
   function phase(): CallView["phase"] {
-    if (peer?.link.isUp()) return "connected"
+    if (link.isUp()) return "connected"
     if (seat === "held" && !peer?.present) return "waiting"
     return everConnected || seat === "dropped" ? "reconnecting" : "connecting"
   }
@@ -78,7 +78,7 @@ export function startCall({ room_id, pass, offers, stream, switches, show }: Cal
     const now = phase()
     everConnected ||= now === "connected"
     troubleSince = now === "connected" || now === "waiting" ? null : (troubleSince ?? Date.now())
-    show({ phase: now, remote: peer?.link.remote ?? null })
+    show({ phase: now, remote: link.remote })
   }
 
   function send(body: SignalBody, to = peer?.id ?? null): void {
@@ -90,34 +90,41 @@ export function startCall({ room_id, pass, offers, stream, switches, show }: Cal
   function announce(to?: null): void {
     const { camera, microphone } = switches()
     announcedAt = Date.now()
-    send({ type: "status", camera, microphone, linked: peer?.link.isUp() ?? false }, to)
+    send({ type: "status", camera, microphone, linked: link.isUp() }, to)
   }
 
   function offerIfDue(): void {
     if (!offers || !peer?.present || seat !== "held") return
-    if ((peer.link.isUp() && peer.linked) || Date.now() - peer.offeredAt < RESTART_AFTER) return
+    if ((link.isUp() && peer.linked) || Date.now() - peer.offeredAt < RESTART_AFTER) return
     peer.offeredAt = Date.now()
-    peer.link.offer()
+    link.offer()
   }
 
-  function dropPeer(): void {
-    if (peer) retired.add(peer.id)
-    peer?.link.close()
-    peer = null
-  }
-
-  function meet(id: string): Peer {
-    dropPeer()
-    const link = openPeerLink({
+  /** Made before anyone comes, so that they do not wait for it. */
+  function prepareLink(): PeerLink {
+    const own = openPeerLink({
       iceServers: pass.ice_servers,
       stream,
-      send: (body) => send(body, id),
+      send: (body) => own === link && send(body),
       onChange() {
         announce()
         report()
       },
     })
-    return { id, link, present: true, linked: false, offeredAt: 0 }
+    return own
+  }
+
+  function dropPeer(): void {
+    if (!peer) return
+    retired.add(peer.id)
+    link.close()
+    link = prepareLink()
+    peer = null
+  }
+
+  function meet(id: string): Peer {
+    dropPeer()
+    return { id, present: true, linked: false, offeredAt: 0 }
   }
 
   function hear({ from, to, body, ...signal }: Signal): void {
@@ -129,7 +136,7 @@ export function startCall({ room_id, pass, offers, stream, switches, show }: Cal
       peer.linked = body.linked
       show({ peer: { camera: body.camera, microphone: body.microphone } })
     } else {
-      peer.link.receive(body)
+      link.receive(body)
     }
     if (!known || to === null || body.type === "offer") announce()
     offerIfDue()
@@ -160,7 +167,7 @@ export function startCall({ room_id, pass, offers, stream, switches, show }: Cal
     ended = true
     clearInterval(timer)
     for (const stop of stops) stop()
-    dropPeer()
+    link.close()
     if (last) show({ phase: last, remote: null })
   }
 
@@ -195,7 +202,7 @@ export function startCall({ room_id, pass, offers, stream, switches, show }: Cal
   enter()
   return {
     announce: () => announce(),
-    sendVideo: (track) => peer?.link.sendVideo(track),
+    sendVideo: (track) => link.sendVideo(track),
     hangUp() {
       end()
       realtime.send("room_leave", { room_id, call_id }).catch(() => {})
