@@ -158,7 +158,6 @@ const syllableDetailSchema = z.object({
   kanji: z.string().nullable(),
   same_kanji: wordLinksSchema,
 })
-export type SyllableDetail = z.infer<typeof syllableDetailSchema>
 
 /** The entry page. It is also a whole LexiconEntry, so a cached one can be searched offline. */
 export const entryDetailSchema = z.object({

@@ -21,7 +21,7 @@ export interface Span {
 
 /** How unlikely a word is after another, as a negative logarithm. */
 export type Surprise = (word: Word, previous: Word | undefined) => number
-export type Splitter = (text: string, surprise: Surprise, isProofread?: boolean) => Span[]
+type Splitter = (text: string, surprise: Surprise, isProofread?: boolean) => Span[]
 
 interface Node {
   next?: Map<string, Node>

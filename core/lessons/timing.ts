@@ -11,7 +11,7 @@ import {
 export const LESSON_LENGTHS = [25, 50] as const
 export type LessonLength = (typeof LESSON_LENGTHS)[number]
 
-export const SLOT_STEP = 30 * MINUTE
+const SLOT_STEP = 30 * MINUTE
 export const PICKER_DAYS = 14
 export const BOOKING_NOTICE = 15 * MINUTE
 export const NO_SHOW_AFTER = 10 * MINUTE

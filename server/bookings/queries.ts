@@ -9,7 +9,7 @@ import { type BookingRow, bookings } from "@/server/db/schema/lessons"
 import { profiles, teacherProfiles } from "@/server/db/schema/people"
 import { TEACHER_BADGE } from "@/server/teachers/queries"
 
-export type NamedBooking = BookingRow & Booking
+type NamedBooking = BookingRow & Booking
 
 const learners = alias(profiles, "learners")
 

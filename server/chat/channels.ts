@@ -8,7 +8,7 @@ import { type BookingRow, bookings } from "@/server/db/schema/lessons"
 import type { ProfileRow } from "@/server/db/schema/people"
 import { selectThreads, visibleTo } from "./threads"
 
-export type Channel = { learner_id: string } & (
+type Channel = { learner_id: string } & (
   | { thread: ThreadRow; lesson?: never }
   | { lesson: BookingRow; thread?: never }
 )

@@ -11,7 +11,7 @@ import { COLUMNS, entryOf, rowsOf, type SenseRow } from "./spreadsheet-rows"
 import { type RowProblem, readTable, writeTable } from "./spreadsheet-table"
 
 /** All or nothing: the changed and new entries, or every problem. */
-export type SpreadsheetImport =
+type SpreadsheetImport =
   { ok: true; entries: LexiconEntry[] } | { ok: false; problems: RowProblem[] }
 
 interface Change {
