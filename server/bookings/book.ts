@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto"
 import type * as z from "zod"
 
 import type { BOOKING_ROUTES, Booking } from "@/core/contract/bookings"
@@ -20,6 +21,8 @@ type Order = z.output<typeof BOOKING_ROUTES.book.body> & {
   idempotency_key: string | undefined
 }
 
+type HeldSlot = Awaited<ReturnType<typeof lockSlots>>[number]
+
 async function readRepeat(tx: Db, order: Order, id: string): Promise<Booking> {
   const first = await readOwnBooking(tx, order.learner_id, id)
   if (String([...first.slot_ids].sort()) !== String([...order.slot_ids].sort())) {
@@ -28,15 +31,15 @@ async function readRepeat(tx: Db, order: Order, id: string): Promise<Booking> {
   return first
 }
 
-async function lockOpenSlots(tx: Db, order: Order, now: number) {
-  const held = await lockSlots(tx, { slot_ids: order.slot_ids })
+/** The lesson's first slot, unless the slots cannot be booked. */
+function requireOpen(held: HeldSlot[], order: Order, now: number): HeldSlot {
   const [first] = held
   if (!first || held.length < new Set(order.slot_ids).size) throw new Refusal("not_found")
   if (!formLesson(held, order.minutes)) throw new Refusal("slots_not_adjacent")
   if (!isBookable(first.starts_at, now)) throw new Refusal("too_late")
   if (held.some((slot) => slot.state === "booked")) throw new Refusal("slot_taken")
   if (held.some((slot) => slot.state === "closed" || !slot.active)) throw new Refusal("slot_closed")
-  return { first, slot_ids: held.map((slot) => slot.id) }
+  return first
 }
 
 /** Comes before payment, so that nobody is sent to buy tickets for a lesson they cannot hold. */
@@ -71,37 +74,43 @@ export function bookLesson(school: School, order: Order): Promise<Booking> {
   return school.db.transaction(async (tx) => {
     const learner = await lockActive(tx, learner_id, "learner")
     const now = school.now()
-    const earlier = await selectEarlier(tx, { learner_id, idempotency_key })
+    const [earlier, holdings, held] = await Promise.all([
+      selectEarlier(tx, { learner_id, idempotency_key }),
+      readEntitlement(tx, learner, now),
+      lockSlots(tx, { slot_ids: order.slot_ids }),
+    ])
     const repeated = earlier.find(({ hasKey }) => hasKey)
     if (repeated) return readRepeat(tx, order, repeated.id)
 
-    const { first, slot_ids } = await lockOpenSlots(tx, order, now)
-    const lesson = { starts_at: first.starts_at, minutes }
+    const { starts_at, teacher_id, teacher_name, teacher_photo_url } = requireOpen(held, order, now)
+    const lesson = { starts_at, minutes }
     refuseOverlap(earlier, lesson)
-    const holdings = await readEntitlement(tx, learner, now)
     const payment = agreePayment(holdings, lesson, order.paid_by)
     const period = payment.paid_by === "plan" ? payment.period : undefined
 
     const terms = {
-      ...lesson,
+      id: randomUUID(),
       learner_id,
-      teacher_id: first.teacher_id,
-      slot_ids,
+      teacher_id,
+      slot_ids: held.map((slot) => slot.id),
+      starts_at,
       ends_at: iso(lessonEnd(lesson)),
+      minutes,
       material_unit_id,
       paid_by: payment.paid_by,
       subscription_id: period?.id,
-      plan_day: period && localDate(lesson.starts_at, period.time_zone),
+      plan_day: period && localDate(starts_at, period.time_zone),
       idempotency_key,
       created_at: iso(now),
     }
-    const booking = { ...terms, ...one(await insertBooking(tx, terms)) }
-
-    if (payment.paid_by === "trial") await updateProfile(tx, learner_id, { trial_used: true })
-    if (payment.paid_by === "ticket") {
-      const cause = { learner_id, reason: "booking", booking_id: booking.id } as const
-      await takeTickets(tx, cause, payment.tickets, holdings.lots, now)
-    }
-    return { ...first, ...booking, learner_name: learner.display_name }
+    const cause = { learner_id, reason: "booking", booking_id: terms.id } as const
+    // A transaction runs its queries in the order given, so the ledger finds its booking.
+    const [stored] = await Promise.all([
+      insertBooking(tx, terms),
+      payment.paid_by === "trial" && updateProfile(tx, learner_id, { trial_used: true }),
+      payment.paid_by === "ticket" && takeTickets(tx, cause, payment.tickets, holdings.lots, now),
+    ])
+    const names = { teacher_name, teacher_photo_url, learner_name: learner.display_name }
+    return Object.assign(terms, one(stored), names)
   })
 }

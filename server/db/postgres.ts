@@ -13,6 +13,8 @@ function createPool(url: string, max: number, log: Log): Pool {
   const pool = new Pool({
     connectionString: url,
     max,
+    // Queries that a transaction makes together go out without waiting for each other's replies.
+    pipeline: true,
     connectionTimeoutMillis: 10 * SECOND,
     // A server that freezes or loses its network must not keep the others from its rows.
     idle_in_transaction_session_timeout: 15 * SECOND,

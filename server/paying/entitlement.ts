@@ -10,8 +10,10 @@ export interface Holdings extends Entitlement {
 }
 
 export async function readEntitlement(db: Db, learner: ProfileRow, now: number): Promise<Holdings> {
-  const [plan = null, ...renewals] = await paidPeriods(db, learner.id, now)
-  const lots = await spendableLots(db, learner.id, now)
+  const [[plan = null, ...renewals], lots] = await Promise.all([
+    paidPeriods(db, learner.id, now),
+    spendableLots(db, learner.id, now),
+  ])
   const tickets = lots.reduce((sum, lot) => sum + lot.remaining, 0)
   return { trial: learner.trial_used ? 0 : 1, tickets, plan, renewals, lots }
 }

@@ -62,9 +62,12 @@ export async function takeTickets(
 ): Promise<void> {
   const draws = drawTickets(lots, count, now)
   if (!draws) throw new Refusal("too_few_tickets")
-  for (const draw of draws) {
-    await appendRow(tx, { ...cause, lot_id: draw.lot_id, delta: -draw.count, created_at: iso(now) })
-  }
+  // All at once: a row sent later could follow the rollback of a query made beside these.
+  await Promise.all(
+    draws.map((draw) =>
+      appendRow(tx, { lot_id: draw.lot_id, delta: -draw.count, created_at: iso(now), ...cause }),
+    ),
+  )
 }
 
 /** Returns each ticket that a booking spent to the lot that it came from. */
