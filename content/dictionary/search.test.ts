@@ -33,6 +33,16 @@ test.each([
   expect(value, misses.join("\n")).toBeGreaterThanOrEqual(0.97)
 })
 
+test.each([
+  ["疲れる", "mệt"],
+  ["まず", "đầu tiên"],
+  ["またがる", "cưỡi"],
+  ["こねる", "nhào"],
+  ["コム", "cốm"],
+])("only a verb is taken for the state that it leads to: %s", (query, first) => {
+  expect(search(query, 1)[0].vi).toBe(first)
+})
+
 test("every headword finds itself first", () => {
   expect(entries.filter(({ id, vi }) => search(vi, 1)[0]?.id !== id).map(({ vi }) => vi)).toEqual(
     [],

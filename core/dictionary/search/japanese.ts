@@ -54,6 +54,12 @@ function conjugating(glosses: readonly GlossKey[], form: string): GlossKey[] {
   return glosses.filter(({ written }) => written.endsWith(form.slice(-1)))
 }
 
+/** また and あした end as verbs do, but are none. */
+function namesState({ word, senseIndex }: GlossKey): boolean {
+  const kind = word.entry.senses[senseIndex]?.part_of_speech
+  return kind === "adjective" || kind === "verb"
+}
+
 /** Glosses and origins by folded key. Each `find` adds its hits; some say whether any was whole. */
 export class JapaneseIndex {
   private readonly glosses: Groups<GlossKey>
@@ -119,14 +125,15 @@ export class JapaneseIndex {
     return hits.addAll(inflected, "romaji", tier + COST.inflectedRomaji) || fits
   }
 
-  findInflected(hits: Hits, key: string): boolean {
+  findInflected(hits: Hits, key: string, text: string): boolean {
     const inflected = this.inflections(key)
-    const plainForms =
-      inflected.length > 0 ? [] : deinflect(key).filter(({ conjugates }) => conjugates)
-    const states = [key, ...plainForms.map(({ text }) => text)]
+    const isKnown = inflected.length > 0 || this.glosses.has(key)
+    const plainForms = isKnown ? [] : deinflect(key).filter(({ conjugates }) => conjugates)
+    const states = [key, ...plainForms.map((form) => form.text)]
       .flatMap(stateForms)
-      .flatMap((form) => conjugating(this.get(form), form))
-    const fits = hits.addAll(states, "inflected", TIER.folded + COST.state)
+      .flatMap((form) => conjugating(this.get(form), form).filter(namesState))
+    const script = hasKatakana(text) ? COST.homophone : 0
+    const fits = hits.addAll(states, "inflected", TIER.folded + COST.state + script)
     return hits.addAll(inflected, "inflected", TIER.inflected) || fits
   }
 

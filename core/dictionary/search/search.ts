@@ -99,7 +99,7 @@ export function createSearch(
   function findJapanese(text: string, key: string): void {
     const isKana = isHiragana(key)
     let fits = japanese.findWhole(hits, key, text)
-    fits = japanese.findInflected(hits, key) || fits
+    fits = japanese.findInflected(hits, key, text) || fits
     fits = japanese.findOrigin(hits, key) || fits
     fits ||= isKana
       ? japanese.findReading(hits, key, "meaning", TIER.inflected)
