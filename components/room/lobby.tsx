@@ -1,6 +1,6 @@
 import type { ReactNode } from "react"
 import { Linking, Platform, View } from "react-native"
-import { useMutation, usePrefetchQuery } from "@tanstack/react-query"
+import { useMutation } from "@tanstack/react-query"
 import { useTranslation } from "react-i18next"
 
 import { Button } from "@/components/ui/button"
@@ -10,7 +10,6 @@ import { Notice } from "@/components/ui/notice"
 import { Screen } from "@/components/ui/screen"
 import { LessonRow } from "@/components/lessons/lesson-row"
 import { ZoneNote } from "@/components/lessons/zone-note"
-import { apiQuery } from "@/hooks/useApi"
 import { DeviceControls } from "./device-controls"
 import { MicrophoneCheck } from "./microphone-check"
 import { OwnPicture } from "./own-picture"
@@ -20,7 +19,6 @@ import type { RoomProps } from "./room-props"
 export function Lobby({ booking, room }: RoomProps): ReactNode {
   const { t } = useTranslation()
   const join = useMutation({ mutationFn: room.join })
-  usePrefetchQuery(apiQuery("courses", {}))
   const onWeb = Platform.OS === "web"
 
   if (room.step === "no_microphone") {

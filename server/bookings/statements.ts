@@ -39,12 +39,12 @@ export const lockSlots = prepared((tx, order: Given<"slot_ids">) =>
 
 /** Also marks the booking's slots as booked. Gives what the database filled in. */
 export const insertBooking = prepared((tx, booking: Blanks<NewBooking>) => {
-  const { id, room_id, state, refunded, rating, teacher_note } = bookings
+  const { room_id, state, refunded, rating, teacher_note } = bookings
   const { learner_joined_at, teacher_joined_at } = bookings
   const attendance = { learner_joined_at, teacher_joined_at }
   return tx
     .with(tx.$with("taken").as(tx.update(slots).set({ state: "booked" }).where(among(booking))))
     .insert(bookings)
     .values(booking)
-    .returning({ id, room_id, state, refunded, rating, teacher_note, ...attendance })
+    .returning({ room_id, state, refunded, rating, teacher_note, ...attendance })
 })
